@@ -1,0 +1,18 @@
+import { Linking, Platform } from 'react-native';
+
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { nativePhotoFiles } from './nativePhotoFiles';
+import { nativePhotoPicker } from './nativePhotoPicker';
+import { nativeSharing } from './nativeSharing';
+import { nativeTokenStorage } from './nativeTokenStorage';
+import type { AppServices } from './types';
+
+export const nativeServices: AppServices = {
+  tokenStorage: nativeTokenStorage,
+  photoFiles: nativePhotoFiles,
+  photoPicker: nativePhotoPicker,
+  sharing: nativeSharing,
+  systemSettings: { openSettings: () => Linking.openSettings() },
+  DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
+};

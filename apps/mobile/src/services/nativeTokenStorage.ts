@@ -1,0 +1,14 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStorage } from './types';
+
+const TOKEN_KEY = 'session-token';
+
+// The token is readable when iOS prewarms the app on a locked phone, and never moves to another.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const nativeTokenStorage: TokenStorage = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};
