@@ -1,0 +1,53 @@
+import { Button } from './Button';
+import type { IconName } from './icons';
+import { ListCard } from './ListCard';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { useDeferredAction } from './useDeferredAction';
+
+export interface MenuAction {
+  label: string;
+  /** A second line, such as the reason why the action is disabled. */
+  description?: string;
+  icon?: IconName;
+  destructive?: boolean;
+  disabled?: boolean;
+  /** Called after the sheet has closed. */
+  onPress: () => void;
+}
+
+interface ActionMenuSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title?: string;
+  actions: readonly MenuAction[];
+}
+
+export function ActionMenuSheet({ visible, onClose, title, actions }: ActionMenuSheetProps) {
+  const { deferAction, runDeferredAction } = useDeferredAction();
+
+  function selectAction(action: MenuAction) {
+    deferAction(action.onPress);
+    onClose();
+  }
+
+  return (
+    <Sheet visible={visible} onClose={onClose} onClosed={runDeferredAction} title={title}>
+      <ListCard>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            tone={action.destructive ? 'error' : 'neutral'}
+            trailing={null}
+            disabled={action.disabled}
+            onPress={() => selectAction(action)}
+          />
+        ))}
+      </ListCard>
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}

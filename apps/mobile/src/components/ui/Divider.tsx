@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+
+import { createStyleHook } from '@/theme';
+
+export function Divider() {
+  const styles = useStyles();
+
+  return <View style={styles.divider} />;
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

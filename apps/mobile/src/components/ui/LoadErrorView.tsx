@@ -1,0 +1,27 @@
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { StateView } from './StateView';
+
+/** The state of a query that has no data because it failed or the device is offline. */
+export function LoadErrorView({ onRetry }: { onRetry: () => unknown }) {
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <StateView
+        mascot="error"
+        title="No connection"
+        message="This will load as soon as you're back online."
+      />
+    );
+  }
+
+  return (
+    <StateView
+      mascot="error"
+      title="That didn't load"
+      message="Something went wrong on the way. Please try again."
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}

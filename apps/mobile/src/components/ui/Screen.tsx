@@ -1,0 +1,113 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { createStyleHook, spacing } from '@/theme';
+
+import { OfflineBanner } from './OfflineBanner';
+import { useBottomInset } from './useBottomInset';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Fixed above the content. */
+  header?: ReactNode;
+  /** Fixed below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the child is a list, which scrolls and applies `useBottomInset` itself. */
+  scrollable?: boolean;
+  /** Applies the horizontal screen margin to the content. Defaults to `scrollable`. */
+  padded?: boolean;
+  /** Starts the content under the status bar, unless the offline banner is shown. */
+  edgeToEdge?: boolean;
+  offlineMessage?: string;
+  /** Enables pull to refresh; the spinner stays until the returned promise settles. */
+  onRefresh?: () => unknown;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  scrollable = true,
+  padded = scrollable,
+  edgeToEdge = false,
+  offlineMessage,
+  onRefresh,
+  contentStyle,
+  scrollRef,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isOnline = useIsOnline();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!scrollable}
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { paddingTop: edgeToEdge && isOnline ? 0 : insets.top }]}
+    >
+      {!isOnline && <OfflineBanner message={offlineMessage} />}
+      {header}
+      {scrollable ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={footerHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={styles.body}
+          contentContainerStyle={[
+            styles.scrollContent,
+            padded && styles.padded,
+            { paddingBottom: footer ? spacing.xl : bottomInset },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.body, padded && styles.padded, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          enabled={scrollable}
+          offset={{ opened: insets.bottom }}
+          style={[styles.footer, { paddingBottom: insets.bottom }]}
+        >
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footerContent}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  padded: { paddingHorizontal: spacing.screen },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
+  footerContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+  },
+}));
