@@ -1,0 +1,69 @@
+"""Keyset pagination on `(created_at, id)`.
+
+DRF's `CursorPagination` breaks ties by offset, which skips a row when a tied one is deleted.
+"""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+from drf_spectacular.utils import OpenApiParameter
+from rest_framework import serializers
+from rest_framework.request import Request
+
+from bellyleaf.common.serializers import CamelCaseSerializer
+
+PAGE_SIZE = 20
+CURSOR_PARAMETER = OpenApiParameter("cursor", str, description="`nextCursor` of the previous page.")
+
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+MICROSECOND = timedelta(microseconds=1)
+
+RowT = TypeVar("RowT")
+
+
+@dataclass(frozen=True)
+class Page(Generic[RowT]):
+    results: list[RowT]
+    next_cursor: str | None
+
+
+class PageSerializer(CamelCaseSerializer):
+    # A subclass adds `results`.
+    next_cursor = serializers.CharField(allow_null=True)
+
+
+def get_page(
+    queryset: QuerySet[Any, RowT], request: Request, *, oldest_first: bool = False
+) -> Page[RowT]:
+    """Return the rows after the request's `cursor`. Rows are models or `.values()` dictionaries."""
+    if cursor := request.query_params.get("cursor"):
+        queryset = queryset.filter(_build_cursor_filter(cursor, oldest_first))
+    ordering = ("created_at", "id") if oldest_first else ("-created_at", "-id")
+    rows = list(queryset.order_by(*ordering)[: PAGE_SIZE + 1])
+    results = rows[:PAGE_SIZE]
+    return Page(results, _encode_cursor(results[-1]) if len(rows) > PAGE_SIZE else None)
+
+
+def _build_cursor_filter(cursor: str, oldest_first: bool) -> Q:
+    created_at, row_id = _decode_cursor(cursor)
+    # The leading range condition lets the database seek in the index.
+    if oldest_first:
+        return Q(created_at__gte=created_at) & (Q(created_at__gt=created_at) | Q(id__gt=row_id))
+    return Q(created_at__lte=created_at) & (Q(created_at__lt=created_at) | Q(id__lt=row_id))
+
+
+def _encode_cursor(row: Any) -> str:
+    values = row if isinstance(row, dict) else vars(row)
+    return f"{(values['created_at'] - EPOCH) // MICROSECOND}.{values['id'].hex}"
+
+
+def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+    try:
+        microseconds, row_id = cursor.split(".")
+        return EPOCH + int(microseconds) * MICROSECOND, UUID(row_id)
+    except (ValueError, OverflowError) as error:
+        message = "cursor must be the nextCursor of a previous page."
+        raise serializers.ValidationError({"cursor": [message]}) from error

@@ -1,0 +1,179 @@
+"""Production settings. Start-up fails when a required environment variable is missing."""
+
+from pathlib import Path
+from typing import Any
+
+import django_stubs_ext
+import environ
+
+django_stubs_ext.monkeypatch()
+
+BASE_DIRECTORY = Path(__file__).resolve().parent.parent
+
+env = environ.Env()
+env.read_env(BASE_DIRECTORY / ".env")
+
+SECRET_KEY: str = env.str("SECRET_KEY")
+ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS")
+
+INSTALLED_APPS = [
+    "daphne",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "rest_framework",
+    "drf_spectacular",
+    "bellyleaf.account_data",
+    "bellyleaf.accounts",
+    "bellyleaf.billing",
+    "bellyleaf.common",
+    "bellyleaf.evidence",
+    "bellyleaf.gut_records",
+    "bellyleaf.inference",
+    "bellyleaf.ingredients",
+    "bellyleaf.journal_reports",
+    "bellyleaf.meals",
+    "bellyleaf.media",
+    "bellyleaf.moderation",
+    "bellyleaf.notifications",
+    "bellyleaf.photo_storage",
+    "bellyleaf.posts",
+    "bellyleaf.profiles",
+    "bellyleaf.quotas",
+    "bellyleaf.realtime",
+    "bellyleaf.relationships",
+]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+ROOT_URLCONF = "config.urls"
+ASGI_APPLICATION = "config.asgi.application"
+AUTH_USER_MODEL = "accounts.User"
+APPEND_SLASH = False
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+# Transport security. A reverse proxy terminates TLS.
+
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+CSRF_COOKIE_SECURE = True
+
+# Storage
+
+DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=str(BASE_DIRECTORY / ".data")))
+DATA_DIRECTORY.mkdir(mode=0o700, parents=True, exist_ok=True)
+
+DATABASES: dict[str, dict[str, Any]] = {
+    "default": {
+        "ENGINE": "django.db.backends.sqlite3",
+        "NAME": DATA_DIRECTORY / "bellyleaf.sqlite3",
+        "OPTIONS": {
+            # A deferred transaction fails without waiting when it upgrades to a write lock.
+            "transaction_mode": "IMMEDIATE",
+            "timeout": 20,
+            "init_command": "PRAGMA journal_mode=WAL",
+        },
+    }
+}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+MEDIA_ROOT = DATA_DIRECTORY / "photos"
+
+# Events, rate limits and background tasks
+
+REDIS_URL: str = env.str("REDIS_URL", default="")
+CHANNEL_LAYERS: dict[str, dict[str, Any]]
+CACHES: dict[str, dict[str, Any]]
+if REDIS_URL:
+    CHANNEL_LAYERS = {
+        "default": {
+            "BACKEND": "channels_redis.core.RedisChannelLayer",
+            # redis-py's default socket_timeout ends the layer's blocking read on idle sockets.
+            "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
+        }
+    }
+    CACHES = {
+        "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}
+    }
+    CELERY_BROKER_URL = REDIS_URL
+else:
+    CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+    CACHES = {
+        "default": {
+            "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+            "OPTIONS": {"MAX_ENTRIES": 50_000},
+        }
+    }
+    CELERY_BROKER_URL = f"sqla+sqlite:///{DATA_DIRECTORY / 'broker.sqlite3'}"
+
+CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "beat-schedule")
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+
+# External services
+
+globals().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL: str = env.str(
+    "EMAIL_SENDER", default=f"Bellyleaf <no-reply@{ALLOWED_HOSTS[0].lstrip('.')}>"
+)
+
+MODEL_ENDPOINT_URL: str = env.str("MODEL_ENDPOINT_URL")
+MODEL_NAME: str = env.str("MODEL_NAME")
+MODEL_API_KEY: str = env.str("MODEL_API_KEY", default="")
+MODEL_TIMEOUT_SECONDS = 30.0
+
+# HTTP API
+
+THROTTLE_RATES: dict[str, str | None] = {
+    "sign_in": "60/hour",
+    "uploads": "300/hour",
+    "analyses": "200/hour",
+    "explanations": "200/hour",
+    "comments": "120/hour",
+    "reactions": "1000/hour",
+    "follows": "300/hour",
+    "content_reports": "60/hour",
+}
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["bellyleaf.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": [
+        "rest_framework.permissions.IsAuthenticated",
+        "bellyleaf.accounts.permissions.HasCompletedSetup",
+    ],
+    "DEFAULT_PARSER_CLASSES": ["bellyleaf.common.parsers.BoundedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_THROTTLE_CLASSES": ["bellyleaf.common.throttling.WriteRateThrottle"],
+    "DEFAULT_THROTTLE_RATES": THROTTLE_RATES,
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "EXCEPTION_HANDLER": "bellyleaf.common.error_handlers.handle_api_exception",
+    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
+    "NON_FIELD_ERRORS_KEY": "nonFieldErrors",
+    "URL_FORMAT_OVERRIDE": None,
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Bellyleaf API",
+    "VERSION": "1.0.0",
+    "ENUM_SUFFIX": "",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "bellyleaf.common.schema.add_error_responses",
+    ],
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"level": "WARNING"}},
+}

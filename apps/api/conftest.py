@@ -1,0 +1,60 @@
+from io import BytesIO
+
+import pytest
+import respx
+from django.core.cache import cache
+from rest_framework.test import APIClient
+
+from bellyleaf.accounts.sessions import start_session
+from bellyleaf.accounts.tests.factories import UserFactory
+from bellyleaf.photo_storage.services import store_photo
+from tests.support import create_jpeg
+
+
+class JsonClient(APIClient):
+    default_format = "json"
+
+
+@pytest.fixture(autouse=True)
+def isolated_storage(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "photos"
+    cache.clear()
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def other_user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def anonymous_client(db):
+    return JsonClient()
+
+
+@pytest.fixture
+def create_client(db):
+    def create_signed_in_client(user):
+        return JsonClient(headers={"Authorization": f"Bearer {start_session(user)}"})
+
+    return create_signed_in_client
+
+
+@pytest.fixture
+def api_client(create_client, user):
+    return create_client(user)
+
+
+@pytest.fixture
+def photo(user):
+    return store_photo(user.id, BytesIO(create_jpeg()))
+
+
+@pytest.fixture
+def model_endpoint(settings):
+    with respx.mock(assert_all_called=False) as router:
+        yield router.post(f"{settings.MODEL_ENDPOINT_URL}/chat/completions")
