@@ -1,0 +1,87 @@
+import {
+  type QueryClient,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { findItem } from '@/state/syncQueue/queueState';
+import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
+import type { Snapshot } from '@/state/syncQueue/types';
+import type { DateRange } from '@/utils/calendar';
+
+import { hasErrorCode } from './errors';
+
+/** The read routes of one kind of journal entry. */
+export type JournalResource<Entry> = {
+  queryKey: string[];
+  listEntries(range: DateRange, signal: AbortSignal): Promise<{ results: Entry[] }>;
+  getEntry(entryId: string, signal: AbortSignal): Promise<Entry>;
+};
+
+/** Adds to a response the queue's sequence from before the request. */
+export async function fetchSnapshot<Body>(fetchBody: () => Promise<Body>) {
+  const { sequence } = useSyncQueueStore.getState();
+  return { ...(await fetchBody()), sequence };
+}
+
+function combineMonthQueries<Entry>(queries: UseQueryResult<Snapshot<Entry>>[]) {
+  return {
+    snapshots: queries.map((query) => query.data),
+    isLoading: queries.some((query) => query.isLoading),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+}
+
+/** Whole months are cached, so that every day of a visited month opens offline. */
+export function useMonthSnapshots<Entry>(resource: JournalResource<Entry>, months: DateRange[]) {
+  return useQueries({
+    queries: months.map((month) => ({
+      queryKey: [...resource.queryKey, 'month', month.startDate],
+      queryFn: ({ signal }: { signal: AbortSignal }): Promise<Snapshot<Entry>> =>
+        fetchSnapshot(() => resource.listEntries(month, signal)),
+      meta: { persistence: 'priority' as const },
+    })),
+    combine: combineMonthQueries<Entry>,
+  });
+}
+
+function findMonthSnapshot<Entry extends { id: string }>(
+  queryClient: QueryClient,
+  resource: JournalResource<Entry>,
+  entryId: string,
+): Snapshot<Entry> | undefined {
+  return queryClient
+    .getQueriesData<Snapshot<Entry>>({ queryKey: [...resource.queryKey, 'month'] })
+    .map(([, snapshot]) => snapshot)
+    .find((snapshot) => snapshot?.results.some((entry) => entry.id === entryId));
+}
+
+async function fetchAsList<Entry>(request: Promise<Entry>): Promise<{ results: Entry[] }> {
+  try {
+    return { results: [await request] };
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) {
+      return { results: [] };
+    }
+    throw error;
+  }
+}
+
+/** Until its own response arrives, the snapshot is that of the cached month with the entry. */
+export function useEntrySnapshot<Entry extends { id: string }>(
+  resource: JournalResource<Entry>,
+  entryId: string,
+) {
+  const queryClient = useQueryClient();
+  const isQueued = useSyncQueueStore((state) => findItem(state, entryId) !== undefined);
+  const query = useQuery({
+    queryKey: [...resource.queryKey, 'detail', entryId],
+    queryFn: ({ signal }) => fetchSnapshot(() => fetchAsList(resource.getEntry(entryId, signal))),
+    enabled: !isQueued,
+    gcTime: 0,
+    meta: { persistence: 'never' },
+  });
+  return { snapshot: query.data ?? findMonthSnapshot(queryClient, resource, entryId), query };
+}
