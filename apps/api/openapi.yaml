@@ -118,6 +118,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /me/blocked-users:
+    get:
+      operationId: listBlockedUsers
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockedUserPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/notification-prefs:
+    get:
+      operationId: getNotificationPrefs
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPrefs'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: updateNotificationPrefs
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPrefs'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPrefs'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me/profile:
     put:
       operationId: updateProfile
@@ -227,6 +298,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadCount
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /plans:
     get:
       operationId: getPlans
@@ -247,8 +390,115 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /users/{user_id}/block:
+    put:
+      operationId: blockUser
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: unblockUser
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /users/{user_id}/follow:
+    put:
+      operationId: followUser
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: unfollowUser
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    BlockedUserPage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+      required:
+      - nextCursor
+      - results
     CurrentUser:
       type: object
       description: The caller's own account.
@@ -344,6 +594,110 @@ components:
       required:
       - code
       - email
+    MarkReadInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        createdUntil:
+          type: string
+          format: date-time
+          description: '`createdAt` of the newest notification to mark.'
+      required:
+      - createdUntil
+    Notification:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/Type'
+        refId:
+          type: string
+          description: The id of the post or the follower, or the local date of a
+            reminder.
+        read:
+          type: boolean
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        dishName:
+          type: string
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        commentBody:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actor
+      - commentBody
+      - createdAt
+      - dishName
+      - id
+      - photoKey
+      - read
+      - refId
+      - type
+    NotificationPage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - nextCursor
+      - results
+    NotificationPrefs:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        comment:
+          type: boolean
+        follow:
+          type: boolean
+        reminder:
+          type: boolean
+        reminderTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        timezoneOffset:
+          type: integer
+          maximum: 840
+          minimum: -720
+          description: Minutes east of UTC for `reminderTime`.
+        save:
+          type: boolean
+          description: Covers `want`.
+      required:
+      - comment
+      - follow
+      - reminder
+      - reminderTime
+      - save
+      - timezoneOffset
     PhotoUpload:
       type: object
       description: |-
@@ -444,6 +798,25 @@ components:
       required:
       - token
       - user
+    Type:
+      enum:
+      - comment
+      - follow
+      - save
+      - want
+      - reminder
+      type: string
+    UnreadCount:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     UploadedPhoto:
       type: object
       description: |-
@@ -473,6 +846,26 @@ components:
       - aiPosts
       - analyses
       - explanations
+    UserSummary:
+      type: object
+      description: The fields of a user that other users may see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        displayName:
+          type: string
+        avatarKey:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - avatarKey
+      - displayName
+      - handle
+      - id
     ErrorResponse:
       type: object
       properties:

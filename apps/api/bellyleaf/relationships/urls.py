@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bellyleaf.relationships import views
+
+urlpatterns = [
+    path("me/blocked-users", views.BlockedUserListView.as_view()),
+    path("users/<uuid:user_id>/block", views.BlockView.as_view()),
+    path("users/<uuid:user_id>/follow", views.FollowView.as_view()),
+]
