@@ -1,0 +1,48 @@
+"""Word-prefix search over dish and ingredient names, ignoring case and accents."""
+
+import re
+import sys
+from collections.abc import Iterable
+
+from django.db.models import QuerySet
+
+from bellyleaf.common.text import normalize_text
+from bellyleaf.posts.models import Post, PostSearchWord
+
+MAX_SEARCH_TERM_COUNT = 5
+RARE_TERM_MATCH_LIMIT = 500
+
+
+def split_words(text: str) -> list[str]:
+    """Return the distinct normalized words of `text`, in order of first occurrence."""
+    return list(dict.fromkeys(re.findall(r"\w+", normalize_text(text))))
+
+
+def build_search_text(names: Iterable[str]) -> str:
+    """Precede each word with a space, so that a word prefix is a substring match."""
+    return "".join(f" {word}" for word in split_words(" ".join(names)))
+
+
+def index_posts(posts: Iterable[Post]) -> None:
+    PostSearchWord.objects.bulk_create(
+        PostSearchWord(post=post, word=word) for post in posts for word in post.search_text.split()
+    )
+
+
+def search_posts(posts: QuerySet[Post], text: str) -> QuerySet[Post]:
+    """Keep the posts in which every term of `text` starts a word.
+
+    A frequent term fills a page after a short newest-first scan. A rare term would scan the whole
+    table, so the word index supplies its few candidates instead.
+    """
+    terms = split_words(text)[:MAX_SEARCH_TERM_COUNT]
+    if not terms:
+        return posts.none()
+
+    for term in terms:
+        posts = posts.filter(search_text__contains=f" {term}")
+        # SQLite serves a range from the index, but not the LIKE that `startswith` compiles to.
+        matches = PostSearchWord.objects.filter(word__range=(term, term + chr(sys.maxunicode)))
+        if not matches[RARE_TERM_MATCH_LIMIT:].exists():
+            posts = posts.filter(id__in=matches.values("post_id"))
+    return posts
