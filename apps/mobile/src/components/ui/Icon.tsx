@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 
 import { type ColorName, useTheme } from '@/theme';
 
@@ -14,11 +15,16 @@ interface IconProps {
 /** Decorative: the enclosing control or adjacent text provides the accessible name. */
 export function Icon({ name, size = 22, color = 'textPrimary', strokeWidth = 1.8 }: IconProps) {
   const { colors } = useTheme();
-  const SvgIcon = icons[name];
 
   return (
     <View aria-hidden>
-      <SvgIcon width={size} height={size} color={colors[color]} strokeWidth={strokeWidth} />
+      <SvgXml
+        xml={icons[name]}
+        width={size}
+        height={size}
+        color={colors[color]}
+        strokeWidth={strokeWidth}
+      />
     </View>
   );
 }

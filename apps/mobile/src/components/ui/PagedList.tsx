@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type Ref, useMemo } from 'react';
+import { type ReactElement, type RefObject, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
@@ -21,7 +21,7 @@ interface PagedListProps<Item> extends Omit<
   emptyState: ReactElement;
   /** Replaces `query.refetch` on pull to refresh, for a list whose header has its own query. */
   onRefresh?: () => unknown;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A virtualized list for an infinite query. It applies the screen margin and the bottom inset. */

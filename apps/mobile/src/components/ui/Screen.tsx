@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -31,7 +31,7 @@ interface ScreenProps {
   /** Enables pull to refresh; the spinner stays until the returned promise settles. */
   onRefresh?: () => unknown;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
 export function Screen({
