@@ -27,6 +27,9 @@ interface ScreenProps {
   padded?: boolean;
   /** Starts the content under the status bar, unless the offline banner is shown. */
   edgeToEdge?: boolean;
+  /** The space kept visible below the caret of a focused field. */
+  keyboardClearance?: number;
+  /** The second sentence of the offline banner. */
   offlineMessage?: string;
   /** Enables pull to refresh; the spinner stays until the returned promise settles. */
   onRefresh?: () => unknown;
@@ -41,6 +44,7 @@ export function Screen({
   scrollable = true,
   padded = scrollable,
   edgeToEdge = false,
+  keyboardClearance = 2 * spacing.xl,
   offlineMessage,
   onRefresh,
   contentStyle,
@@ -65,7 +69,7 @@ export function Screen({
       {scrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={footerHeight + spacing.xxl}
+          bottomOffset={footerHeight + keyboardClearance}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.body}
