@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bellyleaf.ingredients import views
+
+urlpatterns = [
+    path("ingredients", views.IngredientListView.as_view()),
+]

@@ -1,0 +1,88 @@
+"""Splits an ingredient name into the food it names and the words that modify it."""
+
+import re
+from dataclasses import dataclass
+
+from bellyleaf.common.text import normalize_text
+
+# Words that do not change a food's nutrients per 100 g.
+NEUTRAL_WORD_PATTERN = re.compile(
+    r"fresh|frozen|organic|homemade|plain|ripe|salted|unsalted|baby|small|medium|large"
+    r"|chopped|crumbled|crushed|cubed|diced|grated|halved|julienned|mashed|melted|minced|quartered"
+    r"|shaved|shredded|sliced|slivered|torn|drained|peeled|pitted|rinsed|shelled|trimmed"
+    r"|boneless|seedless|skinless|coarsely|finely|freshly|lightly|roughly|thinly|garnish|of"
+    r"|half|halves|(chunk|crumble|cube|fill?et|floret|piece|slice|sprig|stalk|strip|wedge)s?"
+)
+
+# Words that can change the nutrients. A food accepts one only if it lists the word's state.
+STATE_WORDS = {
+    "raw": "raw uncooked",
+    "cooked": "cooked baked blanched boiled braised broiled charred grilled poached roast roasted"
+    " sauteed seared simmered steamed stewed wilted",
+    "toasted": "toasted",
+    "fried": "fried",
+    "dried": "dried dry dehydrated",
+    "ground": "ground",
+    "canned": "canned tinned",
+}
+STATE_BY_WORD = {word: state for state, words in STATE_WORDS.items() for word in words.split()}
+
+PHRASE_REPLACEMENTS = {
+    "deep fried": "fried",
+    "stir fried": "sauteed",
+    "pan seared": "seared",
+    "oven baked": "baked",
+    "oven roasted": "roasted",
+}
+
+# Each rule gives a singular and its plural one stem: berry and berries, cookie and cookies.
+STEM_RULES = [
+    (re.compile(r"leaves$"), "leaf"),
+    (re.compile(r"(ie|y|i)s?$"), "i"),
+    (re.compile(r"(o|ch|sh|x|ss)es?$"), r"\1"),
+    (re.compile(r"(?<!s)s$"), ""),
+]
+
+# On their own, these plurals do not mean the same as their singulars.
+DISTINCT_PLURALS = {"peppers", "greens"}
+
+
+@dataclass(frozen=True)
+class ParsedName:
+    base: str
+    modifiers: frozenset[str]
+
+
+def parse_name(name: str) -> ParsedName:
+    words = _split_words(name)
+    modifiers = frozenset(word for word in words if _is_modifier(word))
+    return ParsedName(_join_stems([word for word in words if word not in modifiers]), modifiers)
+
+
+def normalize_name(name: str) -> str:
+    """Return `name` without case, accents, punctuation, spacing and plural endings."""
+    return _join_stems(_split_words(name))
+
+
+def _split_words(name: str) -> list[str]:
+    text = " ".join(re.findall(r"[^\W_]+", normalize_text(name).replace("&", " and ")))
+    for phrase, replacement in PHRASE_REPLACEMENTS.items():
+        text = text.replace(phrase, replacement)
+    return text.split()
+
+
+def _is_modifier(word: str) -> bool:
+    return word in STATE_BY_WORD or NEUTRAL_WORD_PATTERN.fullmatch(word) is not None
+
+
+def _join_stems(words: list[str]) -> str:
+    if " ".join(words) in DISTINCT_PLURALS:
+        return words[0]
+    return "".join(_get_stem(word) for word in words)
+
+
+def _get_stem(word: str) -> str:
+    for pattern, replacement in STEM_RULES:
+        if pattern.search(word):
+            return pattern.sub(replacement, word)
+    return word
