@@ -98,6 +98,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /ingredients:
+    get:
+      operationId: listIngredients
+      tags:
+      - ingredients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Food'
+          description: ''
+        '304':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me:
     get:
       operationId: getCurrentUser
@@ -594,6 +618,34 @@ components:
       required:
       - code
       - email
+    Food:
+      type: object
+      description: 'Omits nutrients: the phone stores the whole list, and only the
+        server computes ranges.'
+      properties:
+        key:
+          type: string
+        name:
+          type: string
+        aliases:
+          type: array
+          items:
+            type: string
+        icon:
+          type: string
+        plant:
+          type: string
+          nullable: true
+        gramsPerServing:
+          type: number
+          format: double
+      required:
+      - aliases
+      - gramsPerServing
+      - icon
+      - key
+      - name
+      - plant
     MarkReadInput:
       type: object
       description: |-
