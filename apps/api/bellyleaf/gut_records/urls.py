@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bellyleaf.gut_records import views
+
+urlpatterns = [
+    path("gut-records", views.GutRecordListView.as_view()),
+    path("gut-records/<uuid:record_id>", views.GutRecordView.as_view()),
+]

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { getMeal, listMeals, type Meal } from './generated';
-import type { JournalResource } from './journalSnapshots';
+import { fetchSnapshot, type JournalResource } from './journalSnapshots';
 
 export const mealResource: JournalResource<Meal> = {
   queryKey: ['meals'],
@@ -9,10 +9,10 @@ export const mealResource: JournalResource<Meal> = {
   getEntry: (mealId, signal) => getMeal(mealId, { signal }),
 };
 
-export function useHasMealsQuery() {
+export function useLatestMealsQuery() {
   return useQuery({
-    queryKey: [...mealResource.queryKey, 'exists'],
-    queryFn: async ({ signal }) => (await listMeals({}, { signal })).results.length > 0,
+    queryKey: [...mealResource.queryKey, 'latest'],
+    queryFn: ({ signal }) => fetchSnapshot(() => listMeals({}, { signal })),
     meta: { persistence: 'priority' },
   });
 }

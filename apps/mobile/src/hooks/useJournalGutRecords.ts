@@ -3,14 +3,8 @@ import { useMemo } from 'react';
 import { gutRecordResource, useGutRecordHistoryQuery } from '@/api/gutRecords';
 import { overlayGutRecords } from '@/state/syncQueue/overlay';
 import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
-import type { DateRange } from '@/utils/calendar';
 
-import { useJournalEntries, useJournalEntry } from './useJournalEntries';
-
-export function useJournalGutRecords(range: DateRange) {
-  const { entries, ...status } = useJournalEntries(gutRecordResource, overlayGutRecords, range);
-  return { records: entries, ...status };
-}
+import { useJournalEntry } from './useJournalEntries';
 
 export function useJournalGutRecord(recordId: string) {
   const { entry, ...status } = useJournalEntry(gutRecordResource, overlayGutRecords, recordId);

@@ -1,6 +1,6 @@
-import { mealResource } from '@/api/meals';
-import { overlayMeals } from '@/state/syncQueue/overlay';
-import { enqueueOperation } from '@/state/syncQueue/syncQueueStore';
+import { mealResource, useLatestMealsQuery } from '@/api/meals';
+import { EMPTY_SNAPSHOT, overlayMeals } from '@/state/syncQueue/overlay';
+import { enqueueOperation, useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
 import type { MealSave } from '@/state/syncQueue/types';
 import type { DateRange } from '@/utils/calendar';
 
@@ -14,6 +14,13 @@ export function useJournalMeals(range: DateRange) {
 export function useJournalMeal(mealId: string) {
   const { entry, ...status } = useJournalEntry(mealResource, overlayMeals, mealId);
   return { meal: entry, ...status };
+}
+
+/** Returns whether the account has a meal on any date, or undefined while that is loading. */
+export function useHasMeals(): boolean | undefined {
+  const { data: snapshot = EMPTY_SNAPSHOT, isLoading } = useLatestMealsQuery();
+  const hasMeals = useSyncQueueStore((state) => overlayMeals(snapshot, state).length > 0);
+  return isLoading && !hasMeals ? undefined : hasMeals;
 }
 
 function enqueueMealSave(save: MealSave): Promise<void> {

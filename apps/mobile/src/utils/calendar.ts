@@ -59,3 +59,7 @@ export function getCoveringMonths({ startDate, endDate }: DateRange): DateRange[
   }
   return months;
 }
+
+export function countWeeksBetween(startDate: string, endDate: string): number {
+  return dayjs(endDate).diff(startDate, 'week');
+}

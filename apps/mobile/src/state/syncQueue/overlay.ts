@@ -1,4 +1,4 @@
-import type { GutRecord, GutRecordRequest, Meal } from '@/api/generated';
+import type { GutRecord, GutRecordInput, Meal } from '@/api/generated';
 import { toLocalDate } from '@/utils/dates';
 
 import { findItem, requestsReanalysis } from './queueState';
@@ -35,7 +35,7 @@ function toJournalMeal(meal: Meal, item: QueueItem | undefined): JournalMeal {
   };
 }
 
-function createGutRecordPreview(id: string, request: GutRecordRequest): GutRecord {
+function createGutRecordPreview(id: string, request: GutRecordInput): GutRecord {
   const localDate = toLocalDate(request.recordedAt, request.timezoneOffset);
   return { id, localDate, stoolForm: null, bloating: null, comfort: null, note: null, ...request };
 }

@@ -1,4 +1,4 @@
-import type { GutRecord, GutRecordRequest, Meal } from '@/api/generated';
+import type { GutRecord, GutRecordInput, Meal } from '@/api/generated';
 
 export type MealSave = {
   /** The meal as it is displayed until the server acknowledges it. */
@@ -14,9 +14,9 @@ export type SyncOperation =
   | SaveMealOperation
   | { type: 'reanalyzeMeal'; entryId: string }
   | { type: 'deleteMeal'; entryId: string }
-  | { type: 'saveGutRecord'; entryId: string; request: GutRecordRequest }
+  | { type: 'saveGutRecord'; entryId: string; request: GutRecordInput }
   /** Repeats an acknowledged save that links a meal which the server did not have yet. */
-  | { type: 'relinkGutRecord'; entryId: string; request: GutRecordRequest }
+  | { type: 'relinkGutRecord'; entryId: string; request: GutRecordInput }
   | { type: 'deleteGutRecord'; entryId: string };
 
 export type QueueItem = {
@@ -65,6 +65,6 @@ export type SyncTransport = {
   saveMeal(meal: Meal): Promise<Meal>;
   reanalyzeMeal(mealId: string): Promise<Meal>;
   deleteMeal(mealId: string): Promise<void>;
-  saveGutRecord(recordId: string, request: GutRecordRequest): Promise<GutRecord>;
+  saveGutRecord(recordId: string, request: GutRecordInput): Promise<GutRecord>;
   deleteGutRecord(recordId: string): Promise<void>;
 };
