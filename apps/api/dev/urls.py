@@ -1,7 +1,16 @@
 from django.urls import include, path
 
 from config.urls import handler400, handler404, handler500
+from dev import views
 
 __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
-urlpatterns = [path("", include("config.urls"))]
+urlpatterns = [
+    path("", include("config.urls")),
+    path("dev/model-mode", views.ModelModeView.as_view()),
+    path("dev/premium", views.PremiumView.as_view()),
+    path("dev/sign-in", views.LoginView.as_view()),
+    path("dev/sign-in-code", views.SignInCodeView.as_view()),
+    path("dev/usage", views.UsageCountsView.as_view()),
+    path("dev/users", views.SampleAccountView.as_view()),
+]
