@@ -29,7 +29,6 @@ class User(BaseModel, AbstractBaseUser):
     handle = models.CharField(max_length=MAX_HANDLE_LENGTH, null=True)
 
     display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, default="")
-    search_name = models.TextField(default="")
     avatar = models.ForeignKey("photo_storage.Photo", models.SET_NULL, null=True, related_name="+")
     role = models.CharField(max_length=16, choices=Role, default=Role.MEMBER)
     premium_until = models.DateTimeField(null=True)
@@ -55,6 +54,18 @@ class User(BaseModel, AbstractBaseUser):
     @property
     def is_setup_complete(self) -> bool:
         return self.disclaimer_accepted_at is not None
+
+
+class UserSearchWord(models.Model):
+    """One normalized word of a user's handle or display name."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="search_words", db_index=False)
+    word = models.TextField()
+    is_handle = models.BooleanField()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["user", "word"], name="unique_user_word")]
+        indexes = [models.Index(fields=["word", "-is_handle"], name="user_search_word_index")]
 
 
 class Session(BaseModel):

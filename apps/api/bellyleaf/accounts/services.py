@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from bellyleaf.accounts.errors import HandleTakenError
 from bellyleaf.accounts.models import User
-from bellyleaf.common.text import normalize_text
+from bellyleaf.accounts.search import index_users
 from bellyleaf.photo_storage.selectors import get_owned_photo
 
 
@@ -17,10 +17,10 @@ def update_profile(user: User, *, handle: str, display_name: str, avatar_key: UU
             User.objects.filter(id=user.id, deleted_at=None).update(
                 handle=handle,
                 display_name=display_name,
-                search_name=normalize_text(display_name),
                 avatar=avatar,
                 disclaimer_accepted_at=user.disclaimer_accepted_at or timezone.now(),
             )
+            user.refresh_from_db()
+            index_users([user])
     except IntegrityError as error:
         raise HandleTakenError(f"handle {handle!r} belongs to another user.") from error
-    user.refresh_from_db()

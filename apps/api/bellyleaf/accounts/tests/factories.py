@@ -4,12 +4,13 @@ import factory
 from django.utils import timezone
 
 from bellyleaf.accounts.models import User
-from bellyleaf.common.text import normalize_text
+from bellyleaf.accounts.search import index_users
 
 
 class UserFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = User
+        skip_postgeneration_save = True
 
     class Params:
         is_premium = factory.Trait(
@@ -20,5 +21,5 @@ class UserFactory(factory.django.DjangoModelFactory):
     email = factory.Sequence(lambda index: f"user{index}@example.com")
     handle = factory.Sequence(lambda index: f"user{index}")
     display_name = factory.Sequence(lambda index: f"User {index}")
-    search_name = factory.LazyAttribute(lambda user: normalize_text(user.display_name))
     disclaimer_accepted_at = factory.LazyFunction(timezone.now)
+    search_index = factory.PostGeneration(lambda user, *_: index_users([user]))
