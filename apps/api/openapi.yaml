@@ -670,7 +670,7 @@ components:
           type: string
           format: uuid
         type:
-          $ref: '#/components/schemas/Type'
+          $ref: '#/components/schemas/NotificationType'
         refId:
           type: string
           description: The id of the post or the follower, or the local date of a
@@ -750,6 +750,14 @@ components:
       - reminderTime
       - save
       - timezoneOffset
+    NotificationType:
+      enum:
+      - comment
+      - follow
+      - save
+      - want
+      - reminder
+      type: string
     PhotoUpload:
       type: object
       description: |-
@@ -850,14 +858,6 @@ components:
       required:
       - token
       - user
-    Type:
-      enum:
-      - comment
-      - follow
-      - save
-      - want
-      - reminder
-      type: string
     UnreadCount:
       type: object
       description: |-
