@@ -1,0 +1,82 @@
+import { act, fireEvent, renderAsync, screen, userEvent } from '@testing-library/react-native';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { useSheet } from './useSheet';
+
+function SheetOwner({ afterClose }: { afterClose?: () => void }) {
+  const sheet = useSheet();
+
+  return (
+    <>
+      <Button label="Open" onPress={sheet.open} />
+      <Sheet {...sheet.props} title={sheet.isOpen ? 'Options' : undefined}>
+        <Button label="Done" onPress={() => sheet.close(afterClose)} />
+      </Sheet>
+    </>
+  );
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(screen.getByRole('button', { name }));
+}
+
+async function renderOpenSheet(afterClose?: () => void) {
+  await renderAsync(<SheetOwner afterClose={afterClose} />);
+  await pressButton('Open');
+}
+
+async function finishAnimation() {
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('pressing the backdrop closes the sheet', async () => {
+  await renderOpenSheet();
+
+  await pressButton('Dismiss');
+  await finishAnimation();
+
+  expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+});
+
+test("Android's back button closes the sheet", async () => {
+  await renderOpenSheet();
+
+  fireEvent(screen.getByText('Options'), 'requestClose');
+  await finishAnimation();
+
+  expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+});
+
+test('afterClose runs only once the close animation has finished', async () => {
+  const afterClose = jest.fn();
+  await renderOpenSheet(afterClose);
+
+  await pressButton('Done');
+  const callCountDuringAnimation = afterClose.mock.calls.length;
+  await finishAnimation();
+
+  expect(callCountDuringAnimation).toBe(0);
+  expect(afterClose).toHaveBeenCalledTimes(1);
+});
+
+test('the last visible content stays during the close animation', async () => {
+  await renderOpenSheet();
+
+  await pressButton('Done');
+
+  expect(screen.getByText('Options')).toBeOnTheScreen();
+});
+
+test('a sheet reopened during its close animation ends up open', async () => {
+  await renderOpenSheet();
+
+  await pressButton('Done');
+  await pressButton('Open');
+  await finishAnimation();
+
+  expect(screen.getByText('Options')).toBeOnTheScreen();
+});
