@@ -24,9 +24,3 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
-
-// The package's index loads more than a thousand modules, which takes seconds in each test file.
-jest.mock('iconoir-react-native', () => {
-  const MockIcon = () => null;
-  return new Proxy({}, { get: () => MockIcon });
-});
