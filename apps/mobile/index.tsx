@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+
+import { setApiUrl } from '@/api/client';
+import { App } from '@/App';
+import { nativeServices } from '@/services/nativeServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+}
+setApiUrl(apiUrl);
+
+registerRootComponent(() => <App services={nativeServices} />);

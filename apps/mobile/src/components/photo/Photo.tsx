@@ -1,0 +1,62 @@
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
+import { useMemo } from 'react';
+
+import { createAuthorizationHeader, getApiUrl } from '@/api/client';
+import { useServices } from '@/services';
+import { useSessionStore } from '@/state/sessionStore';
+import { createStyleHook } from '@/theme';
+
+const FADE_DURATION_MS = 150;
+
+interface PhotoProps extends Pick<ImageProps, 'style' | 'accessibilityLabel'> {
+  /** A photo on the server. */
+  photoKey?: string | null;
+  /** A photo on the phone. It takes precedence over `photoKey`. */
+  photoPath?: string | null;
+  size?: 'thumbnail' | 'full';
+}
+
+function usePhotoSource({ photoKey, photoPath, size = 'full' }: PhotoProps): ImageSource | null {
+  const { photoFiles } = useServices();
+  const token = useSessionStore((state) => state.session?.token);
+  const userId = useSessionStore((state) => state.session?.user.id);
+
+  // expo-image fetches a source with headers again whenever its identity changes.
+  return useMemo(() => {
+    if (photoPath) {
+      return { uri: photoFiles.getPhotoUri(photoPath) };
+    }
+    if (!photoKey || !token) {
+      return null;
+    }
+    return {
+      uri: `${getApiUrl()}/media/${photoKey}?size=${size}`,
+      headers: createAuthorizationHeader(token),
+      cacheKey: `${userId}/${photoKey}/${size}`,
+    };
+  }, [photoFiles, photoKey, photoPath, size, token, userId]);
+}
+
+/** Without `accessibilityLabel`, the photo is decorative. */
+export function Photo({ style, accessibilityLabel = '', ...photo }: PhotoProps) {
+  const styles = useStyles();
+  const source = usePhotoSource(photo);
+
+  return (
+    <Image
+      source={source}
+      recyclingKey={source?.uri}
+      cachePolicy="memory-disk"
+      contentFit="cover"
+      transition={FADE_DURATION_MS}
+      accessible={accessibilityLabel !== ''}
+      accessibilityLabel={accessibilityLabel}
+      accessibilityIgnoresInvertColors
+      style={[styles.photo, style]}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  photo: { backgroundColor: colors.surfaceInset },
+}));

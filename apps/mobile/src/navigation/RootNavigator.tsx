@@ -1,0 +1,38 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { type Session, useSessionStore } from '@/state/sessionStore';
+
+import { MainTabs } from './MainTabs';
+import { SignedInEffects } from './SignedInEffects';
+import type { RootStackParamList } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function getAccountStatus(session: Session | null) {
+  if (!session) {
+    return 'signedOut';
+  }
+  return session.user.isSetupComplete ? 'signedIn' : 'setupRequired';
+}
+
+export function RootNavigator() {
+  const accountStatus = useSessionStore((state) => getAccountStatus(state.session));
+  const theme = useNavigationTheme();
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {accountStatus === 'signedOut' && <></>}
+        {accountStatus === 'setupRequired' && <></>}
+        {accountStatus === 'signedIn' && (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+          </>
+        )}
+      </Stack.Navigator>
+      {accountStatus === 'signedIn' && <SignedInEffects />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,10 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+
+import { useTheme } from '@/theme';
+
+/** Keeps React Navigation's default background from showing during transitions. */
+export function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}

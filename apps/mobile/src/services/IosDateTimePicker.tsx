@@ -1,0 +1,29 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { StyleSheet } from 'react-native';
+
+import { DateTimeSheet } from '@/components/dateTime/DateTimeSheet';
+
+import type { DateTimePickerProps } from './types';
+
+export function IosDateTimePicker({ maximumDate, ...sheetProps }: DateTimePickerProps) {
+  return (
+    <DateTimeSheet
+      {...sheetProps}
+      renderInput={(value, onChange) => (
+        <DateTimePicker
+          accessibilityLabel="Date and time"
+          mode="datetime"
+          display="spinner"
+          value={value}
+          maximumDate={maximumDate}
+          onValueChange={(_event, selectedValue) => onChange(selectedValue)}
+          style={styles.picker}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});
