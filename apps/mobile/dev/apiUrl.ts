@@ -12,5 +12,7 @@ function getMetroHostname(): string {
 
 /** `npm run dev` runs the API on the same machine as Metro, which the phone already reaches. */
 export function getDevApiUrl(): string {
-  return process.env.EXPO_PUBLIC_API_URL || `http://${getMetroHostname()}:${API_PORT}`;
+  // Playwright stores the URL of its own server, so that one web build serves every test run.
+  const storedUrl = Platform.OS === 'web' && localStorage.getItem('dev-api-url');
+  return storedUrl || process.env.EXPO_PUBLIC_API_URL || `http://${getMetroHostname()}:${API_PORT}`;
 }

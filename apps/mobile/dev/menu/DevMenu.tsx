@@ -30,7 +30,12 @@ export function DevMenu() {
 
   return (
     <>
-      <Pressable role="button" aria-label="Developer menu" onPress={sheet.open} style={styles.handle}>
+      <Pressable
+        role="button"
+        aria-label="Developer menu"
+        onPress={sheet.open}
+        style={styles.handle}
+      >
         <View style={styles.handleBar} />
       </Pressable>
       <Sheet {...sheet.props} title="Developer menu">
@@ -54,6 +59,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     height: MIN_TOUCH_TARGET,
     alignItems: 'center',
   },
-  handleBar: { flex: 1, width: 6, borderRadius: radius.round, backgroundColor: colors.textTertiary },
+  handleBar: {
+    flex: 1,
+    width: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.textTertiary,
+  },
   sections: { gap: spacing.xl },
 }));

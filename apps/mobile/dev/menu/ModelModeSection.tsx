@@ -23,7 +23,8 @@ export function ModelModeSection() {
     meta: { persistence: 'never' },
   });
   const modeMutation = useMutation({
-    mutationFn: (mode: string) => sendRequest({ method: 'PUT', url: MODEL_MODE_URL, data: { mode } }),
+    mutationFn: (mode: string) =>
+      sendRequest({ method: 'PUT', url: MODEL_MODE_URL, data: { mode } }),
     onSettled: () => modeQuery.refetch(),
   });
 

@@ -11,13 +11,23 @@ interface OptionSectionProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function OptionSection<Value>({ title, options, selectedValue, onSelect }: OptionSectionProps<Value>) {
+export function OptionSection<Value>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+}: OptionSectionProps<Value>) {
   return (
     <View style={styles.section}>
       <SectionLabel>{title}</SectionLabel>
       <View style={styles.options}>
         {options.map(({ value, label }) => (
-          <Chip key={label} label={label} selected={value === selectedValue} onPress={() => onSelect(value)} />
+          <Chip
+            key={label}
+            label={label}
+            selected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
         ))}
       </View>
     </View>

@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer, type NavigationContainerRef, type ParamListBase } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type NavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode, Ref } from 'react';
 
@@ -9,7 +13,28 @@ export type RouteName = keyof RootStackParamList | keyof TabParamList | 'Test';
 
 const TAB_NAMES: RouteName[] = ['Feed', 'Log', 'Reports', 'Profile'];
 const STACK_ROUTE_NAMES: RouteName[] = [
-  'Test', 'Welcome', 'CodeEntry', 'ProfileSetup', 'Analyzing', 'ReviewMeal', 'MealDetail', 'GutRecord', 'ComposePost', 'PostDetail', 'UserProfile', 'FollowList', 'EditProfile', 'Search', 'Notifications', 'Paywall', 'Settings', 'BlockedUsers', 'DeleteAccount', 'LegalDocument', 'Sources', 'ModerationQueue',
+  'Test',
+  'Welcome',
+  'CodeEntry',
+  'ProfileSetup',
+  'Analyzing',
+  'ReviewMeal',
+  'MealDetail',
+  'GutRecord',
+  'ComposePost',
+  'PostDetail',
+  'UserProfile',
+  'FollowList',
+  'EditProfile',
+  'Search',
+  'Notifications',
+  'Paywall',
+  'Settings',
+  'BlockedUsers',
+  'DeleteAccount',
+  'LegalDocument',
+  'Sources',
+  'ModerationQueue',
 ];
 
 const Stack = createNativeStackNavigator();

@@ -1,5 +1,5 @@
 export { API_URL, setOnline, TEST_TOKEN } from './environment';
 export { createTestUsage, createTestUser } from './factories';
 export { createFakeServices } from './fakeServices';
-export { mockServer as server } from './mockServer';
+export { mockServer } from './mockServer';
 export { renderHookWithProviders, renderScreen, renderWithProviders } from './render';

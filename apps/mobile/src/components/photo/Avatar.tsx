@@ -25,7 +25,15 @@ export function Avatar({ user, size = 40, photoPath }: AvatarProps) {
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, borderRadius: size / 2, backgroundColor: colors[`${tone}Tint`] }]}
+      style={[
+        styles.avatar,
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 2,
+          backgroundColor: colors[`${tone}Tint`],
+        },
+      ]}
     >
       <AppText
         variant="heading"
@@ -36,7 +44,12 @@ export function Avatar({ user, size = 40, photoPath }: AvatarProps) {
         {initial}
       </AppText>
       {Boolean(photoPath ?? user.avatarKey) && (
-        <Photo photoKey={user.avatarKey} photoPath={photoPath} size="thumbnail" style={styles.photo} />
+        <Photo
+          photoKey={user.avatarKey}
+          photoPath={photoPath}
+          size="thumbnail"
+          style={styles.photo}
+        />
       )}
     </View>
   );
