@@ -13,8 +13,7 @@ export interface PickedPhoto {
 }
 
 export type PhotoPickerResult =
-  | { status: 'picked'; photo: PickedPhoto }
-  | { status: 'canceled' | 'denied' | 'failed' };
+  { status: 'picked'; photo: PickedPhoto } | { status: 'canceled' | 'denied' | 'failed' };
 
 // Persisted, so that a photo recovered after a restart goes to the feature that opened the picker.
 const lastRequestStore = createAccountStore<{ purpose: PhotoPurpose | null }>(

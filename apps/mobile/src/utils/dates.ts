@@ -48,5 +48,8 @@ export function applyPickerDate(entryTime: EntryTime, pickerDate: Date): EntryTi
   const isInPhoneZone = entryTime.timezoneOffset === getTimezoneOffset(entryTime.instant);
   const timezoneOffset = isInPhoneZone ? getTimezoneOffset(pickerDate) : entryTime.timezoneOffset;
   const instant = dayjs(pickerDate).add(getTimezoneOffset(pickerDate) - timezoneOffset, 'minute');
-  return { instant: new Date(Math.min(instant.valueOf(), Date.now())).toISOString(), timezoneOffset };
+  return {
+    instant: new Date(Math.min(instant.valueOf(), Date.now())).toISOString(),
+    timezoneOffset,
+  };
 }
