@@ -16,6 +16,8 @@ from rest_framework.request import Request
 from bellyleaf.common.serializers import CamelCaseSerializer
 
 PAGE_SIZE = 20
+# A month of journal entries fits in one page.
+DATE_RANGE_PAGE_SIZE = 200
 CURSOR_PARAMETER = OpenApiParameter("cursor", str, description="`nextCursor` of the previous page.")
 
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
@@ -36,15 +38,19 @@ class PageSerializer(CamelCaseSerializer):
 
 
 def get_page(
-    queryset: QuerySet[Any, RowT], request: Request, *, oldest_first: bool = False
+    queryset: QuerySet[Any, RowT],
+    request: Request,
+    *,
+    oldest_first: bool = False,
+    page_size: int = PAGE_SIZE,
 ) -> Page[RowT]:
     """Return the rows after the request's `cursor`. Rows are models or `.values()` dictionaries."""
     if cursor := request.query_params.get("cursor"):
         queryset = queryset.filter(_build_cursor_filter(cursor, oldest_first))
     ordering = ("created_at", "id") if oldest_first else ("-created_at", "-id")
-    rows = list(queryset.order_by(*ordering)[: PAGE_SIZE + 1])
-    results = rows[:PAGE_SIZE]
-    return Page(results, _encode_cursor(results[-1]) if len(rows) > PAGE_SIZE else None)
+    rows = list(queryset.order_by(*ordering)[: page_size + 1])
+    results = rows[:page_size]
+    return Page(results, _encode_cursor(results[-1]) if len(rows) > page_size else None)
 
 
 def _build_cursor_filter(cursor: str, oldest_first: bool) -> Q:

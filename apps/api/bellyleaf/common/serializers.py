@@ -74,5 +74,15 @@ class DateRangeQuerySerializer(CamelCaseSerializer):
         return attrs
 
 
+class OptionalDateRangeQuerySerializer(DateRangeQuerySerializer):
+    start_date = EntryDateField(required=False, help_text="First local date, inclusive.")
+    end_date = EntryDateField(required=False, help_text="Last local date, inclusive.")
+
+    def validate(self, attrs: dict[str, date]) -> dict[str, date]:
+        if len(attrs) == 1:
+            raise serializers.ValidationError("startDate and endDate must be given together.")
+        return super().validate(attrs) if attrs else attrs
+
+
 class SearchQuerySerializer(CamelCaseSerializer):
     search = serializers.CharField(max_length=MAX_SEARCH_LENGTH)
