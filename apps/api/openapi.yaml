@@ -83,6 +83,125 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /gut-records:
+    get:
+      operationId: listGutRecords
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Last local date, inclusive.
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: First local date, inclusive.
+      tags:
+      - gut-records
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GutRecordPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /gut-records/{record_id}:
+    get:
+      operationId: getGutRecord
+      parameters:
+      - in: path
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gut-records
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GutRecord'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: saveGutRecord
+      parameters:
+      - in: path
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gut-records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GutRecordInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GutRecord'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteGutRecord
+      parameters:
+      - in: path
+        name: record_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - gut-records
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /health:
     get:
       operationId: checkHealth
@@ -646,6 +765,113 @@ components:
       - key
       - name
       - plant
+    GutRecord:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordedAt:
+          type: string
+          format: date-time
+        timezoneOffset:
+          type: integer
+          maximum: 840
+          minimum: -720
+        localDate:
+          type: string
+          format: date
+        stoolForm:
+          type: integer
+          nullable: true
+        bloating:
+          type: integer
+          nullable: true
+        comfort:
+          type: integer
+          nullable: true
+        note:
+          type: string
+          nullable: true
+        mealIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - bloating
+      - comfort
+      - id
+      - localDate
+      - mealIds
+      - note
+      - recordedAt
+      - stoolForm
+      - timezoneOffset
+    GutRecordInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        recordedAt:
+          type: string
+          format: date-time
+        timezoneOffset:
+          type: integer
+          maximum: 840
+          minimum: -720
+        stoolForm:
+          type: integer
+          maximum: 7
+          minimum: 1
+          nullable: true
+        bloating:
+          type: integer
+          maximum: 3
+          minimum: 0
+          nullable: true
+        comfort:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        note:
+          type: string
+          nullable: true
+          maxLength: 300
+        mealIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+      required:
+      - mealIds
+      - recordedAt
+      - timezoneOffset
+    GutRecordPage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GutRecord'
+      required:
+      - nextCursor
+      - results
     MarkReadInput:
       type: object
       description: |-

@@ -1,4 +1,4 @@
-"""Keyset pagination on `(created_at, id)`.
+"""Keyset pagination on a time field, by default `created_at`, and `id`.
 
 DRF's `CursorPagination` breaks ties by offset, which skips a row when a tied one is deleted.
 """
@@ -43,27 +43,29 @@ def get_page(
     *,
     oldest_first: bool = False,
     page_size: int = PAGE_SIZE,
+    time_field: str = "created_at",
 ) -> Page[RowT]:
     """Return the rows after the request's `cursor`. Rows are models or `.values()` dictionaries."""
     if cursor := request.query_params.get("cursor"):
-        queryset = queryset.filter(_build_cursor_filter(cursor, oldest_first))
-    ordering = ("created_at", "id") if oldest_first else ("-created_at", "-id")
+        queryset = queryset.filter(_build_cursor_filter(cursor, time_field, oldest_first))
+    ordering = (time_field, "id") if oldest_first else (f"-{time_field}", "-id")
     rows = list(queryset.order_by(*ordering)[: page_size + 1])
     results = rows[:page_size]
-    return Page(results, _encode_cursor(results[-1]) if len(rows) > page_size else None)
+    return Page(results, _encode_cursor(results[-1], time_field) if len(rows) > page_size else None)
 
 
-def _build_cursor_filter(cursor: str, oldest_first: bool) -> Q:
-    created_at, row_id = _decode_cursor(cursor)
+def _build_cursor_filter(cursor: str, time_field: str, oldest_first: bool) -> Q:
+    row_time, row_id = _decode_cursor(cursor)
+    lookup, inclusive_lookup = ("gt", "gte") if oldest_first else ("lt", "lte")
     # The leading range condition lets the database seek in the index.
-    if oldest_first:
-        return Q(created_at__gte=created_at) & (Q(created_at__gt=created_at) | Q(id__gt=row_id))
-    return Q(created_at__lte=created_at) & (Q(created_at__lt=created_at) | Q(id__lt=row_id))
+    return Q((f"{time_field}__{inclusive_lookup}", row_time)) & (
+        Q((f"{time_field}__{lookup}", row_time)) | Q((f"id__{lookup}", row_id))
+    )
 
 
-def _encode_cursor(row: Any) -> str:
+def _encode_cursor(row: Any, time_field: str) -> str:
     values = row if isinstance(row, dict) else vars(row)
-    return f"{(values['created_at'] - EPOCH) // MICROSECOND}.{values['id'].hex}"
+    return f"{(values[time_field] - EPOCH) // MICROSECOND}.{values['id'].hex}"
 
 
 def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
