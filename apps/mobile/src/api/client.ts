@@ -62,6 +62,10 @@ export async function sendRequest<ResponseBody>(
     if (session && getSession()) {
       assertSignedInAs(session.user.id);
     }
+    // A captive portal or a maintenance page can answer 200, which must not count as a saved entry.
+    if (String(response.headers['content-type']).startsWith('text/html') && response.data) {
+      throw new ApiError({ code: 'unexpected_response', message: `${config.url} returned HTML` });
+    }
     return response.data;
   } catch (error) {
     if (!isAxiosError(error)) {

@@ -6,7 +6,7 @@ import { cursorPagination } from './pagination';
 
 export const gutRecordResource: JournalResource<GutRecord> = {
   queryKey: ['gutRecords'],
-  listEntries: (range, signal) => listGutRecords(range, { signal }),
+  listEntries: (params, signal) => listGutRecords(params, { signal }),
   getEntry: (recordId, signal) => getGutRecord(recordId, { signal }),
 };
 

@@ -12,11 +12,12 @@ import type { Snapshot } from '@/state/syncQueue/types';
 import type { DateRange } from '@/utils/calendar';
 
 import { hasErrorCode } from './errors';
+import type { Page } from './pagination';
 
 /** The read routes of one kind of journal entry. */
 export type JournalResource<Entry> = {
   queryKey: string[];
-  listEntries(range: DateRange, signal: AbortSignal): Promise<{ results: Entry[] }>;
+  listEntries(params: DateRange & { cursor?: string }, signal: AbortSignal): Promise<Page<Entry>>;
   getEntry(entryId: string, signal: AbortSignal): Promise<Entry>;
 };
 
@@ -24,6 +25,21 @@ export type JournalResource<Entry> = {
 export async function fetchSnapshot<Body>(fetchBody: () => Promise<Body>) {
   const { sequence } = useSyncQueueStore.getState();
   return { ...(await fetchBody()), sequence };
+}
+
+async function fetchAllPages<Entry>(
+  resource: JournalResource<Entry>,
+  range: DateRange,
+  signal: AbortSignal,
+) {
+  const results: Entry[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await resource.listEntries({ ...range, cursor }, signal);
+    results.push(...page.results);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return { results };
 }
 
 function combineMonthQueries<Entry>(queries: UseQueryResult<Snapshot<Entry>>[]) {
@@ -40,7 +56,7 @@ export function useMonthSnapshots<Entry>(resource: JournalResource<Entry>, month
     queries: months.map((month) => ({
       queryKey: [...resource.queryKey, 'month', month.startDate],
       queryFn: ({ signal }: { signal: AbortSignal }): Promise<Snapshot<Entry>> =>
-        fetchSnapshot(() => resource.listEntries(month, signal)),
+        fetchSnapshot(() => fetchAllPages(resource, month, signal)),
       meta: { persistence: 'priority' as const },
     })),
     combine: combineMonthQueries<Entry>,

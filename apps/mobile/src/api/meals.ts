@@ -1,11 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getMeal, listMeals, type Meal } from './generated';
+import { getMeal, listMeals, type Meal, reanalyzeMeal } from './generated';
 import { fetchSnapshot, type JournalResource } from './journalSnapshots';
+import { usageQueryKey } from './usage';
 
 export const mealResource: JournalResource<Meal> = {
   queryKey: ['meals'],
-  listEntries: (range, signal) => listMeals(range, { signal }),
+  listEntries: (params, signal) => listMeals(params, { signal }),
   getEntry: (mealId, signal) => getMeal(mealId, { signal }),
 };
 
@@ -14,5 +15,18 @@ export function useLatestMealsQuery() {
     queryKey: [...mealResource.queryKey, 'latest'],
     queryFn: ({ signal }) => fetchSnapshot(() => listMeals({}, { signal })),
     meta: { persistence: 'priority' },
+  });
+}
+
+/** For an explicit Update, whose failure the user must see. A save queues its own reanalysis. */
+export function useReanalyzeMeal(mealId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => reanalyzeMeal(mealId),
+    onSettled: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: mealResource.queryKey }),
+        queryClient.invalidateQueries({ queryKey: usageQueryKey }),
+      ]),
   });
 }

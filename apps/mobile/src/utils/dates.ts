@@ -53,3 +53,11 @@ export function applyPickerDate(entryTime: EntryTime, pickerDate: Date): EntryTi
     timezoneOffset,
   };
 }
+
+/** Returns the current clock time on `localDate`, with the offset that applied on that date. */
+export function createEntryTime(localDate = toLocalDate()): EntryTime {
+  const dayCount = dayjs(localDate).diff(toLocalDate(), 'day');
+  // Adding 0 days would move the repeated hour of a clock change to its first occurrence.
+  const date = dayCount === 0 ? new Date() : dayjs().add(dayCount, 'day').toDate();
+  return { instant: date.toISOString(), timezoneOffset: getTimezoneOffset(date) };
+}
