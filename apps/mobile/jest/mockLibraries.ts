@@ -10,6 +10,11 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: jest.fn(() => false),
+  // The shipped mock's shared values lack `removeListener`, which react-native-actions-sheet calls.
+  useSharedValue: (initialValue: unknown) =>
+    Object.create(jest.requireActual('react-native-reanimated/mock').useSharedValue(initialValue), {
+      removeListener: { value: () => {} },
+    }),
 }));
 jest.mock(
   'react-native-safe-area-context',

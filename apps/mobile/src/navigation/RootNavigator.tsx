@@ -1,6 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { CodeEntryScreen } from '@/screens/sign-in/CodeEntryScreen';
+import { ProfileSetupScreen } from '@/screens/sign-in/ProfileSetupScreen';
+import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
 import { type Session, useSessionStore } from '@/state/sessionStore';
 
 import { MainTabs } from './MainTabs';
@@ -24,8 +27,15 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {accountStatus === 'signedOut' && <></>}
-        {accountStatus === 'setupRequired' && <></>}
+        {accountStatus === 'signedOut' && (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+          </>
+        )}
+        {accountStatus === 'setupRequired' && (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        )}
         {accountStatus === 'signedIn' && (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />

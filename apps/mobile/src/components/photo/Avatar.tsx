@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/theme';
 
 import { Photo } from './Photo';
@@ -35,14 +36,18 @@ export function Avatar({ user, size = 40, photoPath }: AvatarProps) {
         },
       ]}
     >
-      <AppText
-        variant="heading"
-        color={tone}
-        allowFontScaling={false}
-        style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size }}
-      >
-        {initial}
-      </AppText>
+      {initial ? (
+        <AppText
+          variant="heading"
+          color={tone}
+          allowFontScaling={false}
+          style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size }}
+        >
+          {initial}
+        </AppText>
+      ) : (
+        <Icon name="user" size={size / 2} color={tone} />
+      )}
       {Boolean(photoPath ?? user.avatarKey) && (
         <Photo
           photoKey={user.avatarKey}
