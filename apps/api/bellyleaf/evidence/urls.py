@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bellyleaf.evidence import views
+
+urlpatterns = [
+    path("explanations", views.ExplanationView.as_view()),
+    path("evidence/citations", views.CitationListView.as_view()),
+    path("evidence/ingredient-keys", views.EvidenceIngredientKeysView.as_view()),
+]
