@@ -83,6 +83,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /evidence/citations:
+    get:
+      operationId: listCitations
+      tags:
+      - evidence
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Citation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /evidence/ingredient-keys:
+    get:
+      operationId: getEvidenceIngredientKeys
+      tags:
+      - evidence
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EvidenceIngredientKeys'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /explanations:
+    post:
+      operationId: createExplanation
+      tags:
+      - explanations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExplanationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Explanation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /gut-records:
     get:
       operationId: listGutRecords
@@ -642,6 +710,39 @@ components:
       required:
       - nextCursor
       - results
+    Citation:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        key:
+          type: string
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+        title:
+          type: string
+        source:
+          type: string
+        year:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: 0
+          format: int64
+        studyDesign:
+          $ref: '#/components/schemas/StudyDesign'
+        url:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - key
+      - source
+      - studyDesign
+      - title
+      - url
+      - year
     CurrentUser:
       type: object
       description: The caller's own account.
@@ -737,6 +838,88 @@ components:
       required:
       - code
       - email
+    Evidence:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+        summary:
+          type: string
+        mechanisms:
+          type: array
+          items:
+            type: string
+        cautions:
+          type: array
+          items:
+            type: string
+        evidenceLevel:
+          $ref: '#/components/schemas/EvidenceLevel'
+        citations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Citation'
+      required:
+      - cautions
+      - citations
+      - evidenceLevel
+      - id
+      - mechanisms
+      - summary
+    EvidenceIngredientKeys:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredientKeys:
+          type: array
+          items:
+            type: string
+      required:
+      - ingredientKeys
+    EvidenceLevel:
+      enum:
+      - strong
+      - moderate
+      - limited
+      type: string
+    Explanation:
+      type: object
+      description: Every field is null when the ingredient has no registry entry.
+      properties:
+        text:
+          type: string
+          nullable: true
+        textSource:
+          allOf:
+          - $ref: '#/components/schemas/TextSource'
+          nullable: true
+        evidence:
+          allOf:
+          - $ref: '#/components/schemas/Evidence'
+          nullable: true
+      required:
+      - evidence
+      - text
+      - textSource
+    ExplanationRequest:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredientKey:
+          type: string
+          maxLength: 100
+      required:
+      - ingredientKey
     Food:
       type: object
       description: 'Omits nutrients: the phone stores the whole list, and only the
@@ -1084,6 +1267,25 @@ components:
       required:
       - token
       - user
+    StudyDesign:
+      enum:
+      - meta_analysis
+      - systematic_review
+      - rct
+      - controlled_trial
+      - uncontrolled_or_pilot
+      - cohort
+      - review
+      - consensus
+      - composition
+      - in_vitro
+      - animal
+      type: string
+    TextSource:
+      enum:
+      - model
+      - registry
+      type: string
     UnreadCount:
       type: object
       description: |-
