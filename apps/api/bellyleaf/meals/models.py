@@ -3,6 +3,7 @@ from django.db import models
 from django.utils import timezone
 
 from bellyleaf.common.models import BaseModel, EntryTombstone
+from bellyleaf.meals.ingredient_rows import IngredientRow
 from bellyleaf.photo_storage.models import Photo
 
 MAX_NAME_LENGTH = 100
@@ -60,6 +61,10 @@ class Analysis(BaseModel):
                 fields=["parent", "ingredients_digest"], name="unique_reanalysis"
             ),
         ]
+
+    @property
+    def rows(self) -> list[IngredientRow]:
+        return [IngredientRow(**values) for values in self.ingredients]
 
     @property
     def status(self) -> AiStatus:

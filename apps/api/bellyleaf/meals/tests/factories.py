@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from bellyleaf.accounts.tests.factories import UserFactory
 from bellyleaf.common.timezones import to_local_date
+from bellyleaf.meals.ingredient_rows import IngredientRow
 from bellyleaf.meals.models import Ingredient, MealLog, MealType, Unit
 
 
@@ -32,3 +33,6 @@ class IngredientFactory(factory.django.DjangoModelFactory):
     name = "Chickpeas"
     amount = 100
     unit = Unit.GRAM
+    ingredient_key = factory.LazyAttribute(
+        lambda row: IngredientRow(row.name, row.amount, row.unit).ingredient_key
+    )

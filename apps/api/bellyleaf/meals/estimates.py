@@ -1,0 +1,94 @@
+"""Asks the model for an estimate and converts its reply to ingredient rows and ranges."""
+
+import json
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from bellyleaf.common.text import normalize_text
+from bellyleaf.inference.client import request_completion
+from bellyleaf.meals import prompts
+from bellyleaf.meals.errors import NoFoodError
+from bellyleaf.meals.ingredient_rows import IngredientRow
+from bellyleaf.meals.model_replies import EstimatedIngredient, MealEstimate
+from bellyleaf.meals.nutrition import NutritionTotals, sum_portions
+from bellyleaf.meals.portions import (
+    Portion,
+    build_catalog_portion,
+    build_corrected_portion,
+    build_estimated_portion,
+)
+
+
+@dataclass(frozen=True)
+class AnalysisResult:
+    dish_name: str
+    rows: Sequence[IngredientRow]
+    totals: NutritionTotals
+
+
+def estimate_photo(jpeg: bytes) -> AnalysisResult:
+    reply = _request_estimate(prompts.PHOTO_SYSTEM_PROMPT, prompts.PHOTO_USER_TEXT, jpeg)
+    return build_photo_result(reply)
+
+
+def build_photo_result(reply: MealEstimate) -> AnalysisResult:
+    rows = [
+        IngredientRow(estimate.name, round(estimate.amount, 2), estimate.unit, estimate.confidence)
+        for estimate in reply.ingredients
+    ]
+    portions = [
+        build_estimated_portion(row, estimate)
+        for row, estimate in zip(rows, reply.ingredients, strict=True)
+    ]
+    return AnalysisResult(reply.dish_name, rows, sum_portions(portions))
+
+
+def estimate_edited_rows(
+    dish_name: str, rows: Sequence[IngredientRow], photo_rows: Sequence[IngredientRow]
+) -> AnalysisResult:
+    """Estimate the ranges of `rows`, the user's edit of `photo_rows`. `rows` stay unchanged."""
+    ingredients = [{"name": row.name, "amount": row.amount, "unit": row.unit} for row in rows]
+    user_text = json.dumps({"dishName": dish_name, "ingredients": ingredients}, ensure_ascii=False)
+    reply = _request_estimate(prompts.INGREDIENTS_SYSTEM_PROMPT, user_text)
+    portions = [
+        _build_edited_portion(row, estimate, photo_rows)
+        for row, estimate in zip(rows, _match_estimates(rows, reply.ingredients), strict=True)
+    ]
+    return AnalysisResult(dish_name, rows, sum_portions(portions))
+
+
+def _request_estimate(
+    system_prompt: str, user_text: str, jpeg: bytes | None = None
+) -> MealEstimate:
+    reply = request_completion(
+        system_prompt=system_prompt, user_text=user_text, reply_model=MealEstimate, jpeg=jpeg
+    )
+    if not reply.ingredients:
+        raise NoFoodError
+    return reply
+
+
+def _match_estimates(
+    rows: Sequence[IngredientRow], estimates: Sequence[EstimatedIngredient]
+) -> list[EstimatedIngredient | None]:
+    """Pair by name, because a model may reorder, add or omit rows despite the prompt."""
+    estimates_by_name: dict[str, list[EstimatedIngredient]] = {}
+    for estimate in estimates:
+        estimates_by_name.setdefault(normalize_text(estimate.name), []).append(estimate)
+
+    matches = []
+    for row in rows:
+        candidates = estimates_by_name.get(row.normalized_name)
+        matches.append(candidates.pop(0) if candidates else None)
+    return matches
+
+
+def _build_edited_portion(
+    row: IngredientRow, estimate: EstimatedIngredient | None, photo_rows: Sequence[IngredientRow]
+) -> Portion | None:
+    if estimate is None:
+        return build_catalog_portion(row)
+    # Names are not compared: the amount of a row that was only renamed still comes from the photo.
+    if any((row.amount, row.unit) == (other.amount, other.unit) for other in photo_rows):
+        return build_estimated_portion(row, estimate)
+    return build_corrected_portion(row, estimate)
