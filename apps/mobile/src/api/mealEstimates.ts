@@ -1,0 +1,26 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import type { IngredientRow } from '@/utils/ingredientRows';
+
+import { calculateNutrition, listFrequentMeals } from './generated';
+import { mealResource } from './meals';
+
+export function useFrequentMealsQuery() {
+  return useQuery({
+    queryKey: [...mealResource.queryKey, 'frequent'],
+    queryFn: async ({ signal }) => (await listFrequentMeals({ signal })).results,
+    meta: { persistence: 'priority' },
+  });
+}
+
+/** Resolves `rows` and sums their ranges from the catalog, without AI or quota. */
+export function useCatalogEstimateQuery(rows: IngredientRow[]) {
+  return useQuery({
+    queryKey: ['catalogEstimate', rows],
+    queryFn: ({ signal }) => calculateNutrition({ ingredients: rows }, { signal }),
+    enabled: rows.length > 0,
+    staleTime: Infinity,
+    placeholderData: keepPreviousData,
+    meta: { persistence: 'never' },
+  });
+}

@@ -1,0 +1,18 @@
+import { useCallback } from 'react';
+
+import { useServices } from '@/services';
+import { deletePhotoIfUnused } from '@/state/localPhotos';
+import { getDraft, removeDraft } from '@/state/mealDrafts/mealDraftStore';
+
+export function useDiscardDraft(): (mealId: string) => void {
+  const { photoFiles } = useServices();
+
+  return useCallback(
+    (mealId) => {
+      const localPhoto = getDraft(mealId)?.localPhoto;
+      removeDraft(mealId);
+      deletePhotoIfUnused(photoFiles, localPhoto);
+    },
+    [photoFiles],
+  );
+}

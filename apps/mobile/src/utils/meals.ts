@@ -1,0 +1,41 @@
+import type { Meal, MealIngredient, MealType } from '@/api/generated';
+
+import { type EntryTime, toWallClock } from './dates';
+
+export const MEAL_TYPE_LABELS: Record<MealType, string> = {
+  breakfast: 'Breakfast',
+  lunch: 'Lunch',
+  dinner: 'Dinner',
+  snack: 'Snack',
+};
+
+const MAIN_MEAL_HOURS: { mealType: MealType; startHour: number; endHour: number }[] = [
+  { mealType: 'breakfast', startHour: 4, endHour: 11 },
+  { mealType: 'lunch', startHour: 11, endHour: 15 },
+  { mealType: 'dinner', startHour: 17, endHour: 22 },
+];
+
+export function getDefaultMealType({ instant, timezoneOffset }: EntryTime): MealType {
+  const hour = toWallClock(instant, timezoneOffset).hour();
+  const match = MAIN_MEAL_HOURS.find((hours) => hours.startHour <= hour && hour < hours.endHour);
+  return match?.mealType ?? 'snack';
+}
+
+export function getMealTitle({ dishName, mealType }: Pick<Meal, 'dishName' | 'mealType'>): string {
+  return dishName.trim() || MEAL_TYPE_LABELS[mealType];
+}
+
+/** Returns "150 g" or "2 pieces", or an empty string for a row without an amount. */
+export function formatAmount({ amount, unit }: Pick<MealIngredient, 'amount' | 'unit'>): string {
+  if (amount === null) {
+    return '';
+  }
+  const isPlural = amount !== 1 && (unit === 'piece' || unit === 'serving');
+  return `${amount} ${unit}${isPlural ? 's' : ''}`;
+}
+
+/** Returns whether the meal has a photo whose estimate it does not use. */
+export function canAnalyzePhoto(meal: Meal & { localPhoto: string | null }): boolean {
+  const hasPhoto = meal.photoKey !== null || meal.localPhoto !== null;
+  return hasPhoto && (meal.source === 'manual' || meal.aiStatus !== 'done');
+}
