@@ -446,6 +446,224 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /meals:
+    get:
+      operationId: listMeals
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Last local date, inclusive.
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: First local date, inclusive.
+      tags:
+      - meals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MealPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /meals/{meal_id}:
+    get:
+      operationId: getMeal
+      parameters:
+      - in: path
+        name: meal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: saveMeal
+      parameters:
+      - in: path
+        name: meal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MealInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteMeal
+      parameters:
+      - in: path
+        name: meal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meals
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /meals/{meal_id}/reanalyze:
+    post:
+      operationId: reanalyzeMeal
+      parameters:
+      - in: path
+        name: meal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /meals/analyze:
+    post:
+      operationId: analyzePhoto
+      tags:
+      - meals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnalysisInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Analysis'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /meals/frequent:
+    get:
+      operationId: listFrequentMeals
+      tags:
+      - meals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MealPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /meals/nutrition:
+    post:
+      operationId: calculateNutrition
+      tags:
+      - meals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IngredientsInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NutritionEstimate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /media:
     post:
       operationId: uploadPhoto
@@ -693,6 +911,53 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AiStatus:
+      enum:
+      - none
+      - pending
+      - done
+      - failed
+      type: string
+    Analysis:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealIngredient'
+        nutrition:
+          allOf:
+          - $ref: '#/components/schemas/Nutrition'
+          nullable: true
+        nutritionCoverage:
+          $ref: '#/components/schemas/NutritionCoverage'
+        analysisId:
+          type: string
+          format: uuid
+        dishName:
+          type: string
+      required:
+      - analysisId
+      - dishName
+      - ingredients
+      - nutrition
+      - nutritionCoverage
+    AnalysisInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        photoKey:
+          type: string
+          format: uuid
+      required:
+      - photoKey
     BlockedUserPage:
       type: object
       description: |-
@@ -1055,6 +1320,40 @@ components:
       required:
       - nextCursor
       - results
+    IngredientInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        amount:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.01
+          nullable: true
+        unit:
+          $ref: '#/components/schemas/Unit'
+      required:
+      - name
+      - unit
+    IngredientsInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/IngredientInput'
+      required:
+      - ingredients
     MarkReadInput:
       type: object
       description: |-
@@ -1068,6 +1367,180 @@ components:
           description: '`createdAt` of the newest notification to mark.'
       required:
       - createdUntil
+    Meal:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealIngredient'
+        nutrition:
+          allOf:
+          - $ref: '#/components/schemas/Nutrition'
+          nullable: true
+        nutritionCoverage:
+          $ref: '#/components/schemas/NutritionCoverage'
+        id:
+          type: string
+          format: uuid
+        dishName:
+          type: string
+          description: Empty when the user entered none.
+        mealType:
+          $ref: '#/components/schemas/MealType'
+        eatenAt:
+          type: string
+          format: date-time
+        timezoneOffset:
+          type: integer
+          maximum: 840
+          minimum: -720
+        localDate:
+          type: string
+          format: date
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        analysisId:
+          type: string
+          format: uuid
+          nullable: true
+        source:
+          $ref: '#/components/schemas/Source'
+        aiStatus:
+          $ref: '#/components/schemas/AiStatus'
+        editedAfterAi:
+          type: boolean
+        isNutritionOutdated:
+          type: boolean
+        plants:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - aiStatus
+      - analysisId
+      - createdAt
+      - dishName
+      - eatenAt
+      - editedAfterAi
+      - id
+      - ingredients
+      - isNutritionOutdated
+      - localDate
+      - mealType
+      - nutrition
+      - nutritionCoverage
+      - photoKey
+      - plants
+      - source
+      - timezoneOffset
+    MealIngredient:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        name:
+          type: string
+        amount:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          $ref: '#/components/schemas/Unit'
+        ingredientKey:
+          type: string
+          nullable: true
+        icon:
+          type: string
+          nullable: true
+          readOnly: true
+        aiSuggested:
+          type: boolean
+        confidence:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - aiSuggested
+      - amount
+      - confidence
+      - icon
+      - ingredientKey
+      - name
+      - unit
+    MealInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/IngredientInput'
+        dishName:
+          type: string
+          maxLength: 100
+        mealType:
+          $ref: '#/components/schemas/MealType'
+        eatenAt:
+          type: string
+          format: date-time
+        timezoneOffset:
+          type: integer
+          maximum: 840
+          minimum: -720
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        analysisId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - dishName
+      - eatenAt
+      - ingredients
+      - mealType
+      - timezoneOffset
+    MealPage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meal'
+      required:
+      - nextCursor
+      - results
+    MealType:
+      enum:
+      - breakfast
+      - lunch
+      - dinner
+      - snack
+      type: string
     Notification:
       type: object
       description: |-
@@ -1167,6 +1640,86 @@ components:
       - want
       - reminder
       type: string
+    NutrientRange:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        min:
+          type: integer
+        max:
+          type: integer
+      required:
+      - max
+      - min
+    Nutrition:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        kcal:
+          $ref: '#/components/schemas/NutrientRange'
+        protein:
+          $ref: '#/components/schemas/NutrientRange'
+        fat:
+          $ref: '#/components/schemas/NutrientRange'
+        carbs:
+          $ref: '#/components/schemas/NutrientRange'
+        fiber:
+          allOf:
+          - $ref: '#/components/schemas/NutrientRange'
+          nullable: true
+      required:
+      - carbs
+      - fat
+      - fiber
+      - kcal
+      - protein
+    NutritionCoverage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredientCount:
+          type: integer
+          description: Rows when the ranges were computed.
+        coveredCount:
+          type: integer
+          description: Rows that the ranges include.
+        fiberCoveredCount:
+          type: integer
+          description: Rows that the fiber range includes.
+      required:
+      - coveredCount
+      - fiberCoveredCount
+      - ingredientCount
+    NutritionEstimate:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealIngredient'
+        nutrition:
+          allOf:
+          - $ref: '#/components/schemas/Nutrition'
+          nullable: true
+        nutritionCoverage:
+          $ref: '#/components/schemas/NutritionCoverage'
+      required:
+      - ingredients
+      - nutrition
+      - nutritionCoverage
     PhotoUpload:
       type: object
       description: |-
@@ -1267,6 +1820,11 @@ components:
       required:
       - token
       - user
+    Source:
+      enum:
+      - ai
+      - manual
+      type: string
     StudyDesign:
       enum:
       - meta_analysis
@@ -1285,6 +1843,13 @@ components:
       enum:
       - model
       - registry
+      type: string
+    Unit:
+      enum:
+      - g
+      - ml
+      - piece
+      - serving
       type: string
     UnreadCount:
       type: object
