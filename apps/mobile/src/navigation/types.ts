@@ -17,8 +17,8 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  Analyzing: undefined;
-  ReviewMeal: undefined;
+  Analyzing: { mealId: string };
+  ReviewMeal: { mealId: string };
   MealDetail: { mealId: string };
   GutRecord: { recordId?: string; date?: string } | undefined;
 
