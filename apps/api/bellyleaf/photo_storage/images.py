@@ -5,7 +5,6 @@ from io import BytesIO
 from typing import IO
 
 from PIL import Image, ImageCms, ImageOps
-from PIL.JpegImagePlugin import JpegImageFile
 
 from bellyleaf.photo_storage.errors import InvalidPhotoError, PhotoTooLargeError
 from bellyleaf.photo_storage.models import PhotoSize
@@ -23,6 +22,8 @@ def render_photo_sizes(file: IO[bytes]) -> dict[PhotoSize, bytes]:
         raise PhotoTooLargeError(f"file must be at most {MAX_PHOTO_BYTES} bytes.")
     try:
         image = _convert_to_srgb(_decode_upright(content))
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError(f"file must have at most {MAX_PIXEL_COUNT} pixels.") from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidPhotoError from error
     return {size: _encode_jpeg(image, pixels) for size, pixels in LONG_SIDE_PIXELS.items()}
@@ -30,12 +31,9 @@ def render_photo_sizes(file: IO[bytes]) -> dict[PhotoSize, bytes]:
 
 def _decode_upright(content: bytes) -> Image.Image:
     # The JPEG plugin also reads the first frame of an iPhone's MPO file.
-    image = JpegImageFile(BytesIO(content))
-    pixel_count = image.width * image.height
-    if pixel_count > MAX_PIXEL_COUNT:
-        raise PhotoTooLargeError(
-            f"file must have at most {MAX_PIXEL_COUNT} pixels, got {pixel_count}."
-        )
+    image = Image.open(BytesIO(content), formats=["JPEG"])
+    if image.width * image.height > MAX_PIXEL_COUNT:
+        raise Image.DecompressionBombError
     # Before the pixels are loaded, thumbnail() makes the decoder itself scale down.
     long_side = LONG_SIDE_PIXELS[PhotoSize.FULL]
     image.thumbnail((long_side, long_side), reducing_gap=1.0)
