@@ -5,15 +5,15 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-interface CursorPagination {
-  initialPageParam: string | undefined;
-  getNextPageParam: (lastPage: { nextCursor: string | null }) => string | undefined;
+// Generic, so that useInfiniteQuery infers the page type from queryFn and not from this parameter.
+function getNextCursor<LastPage extends Page<unknown>>(lastPage: LastPage): string | undefined {
+  return lastPage.nextCursor ?? undefined;
 }
 
 /** The `useInfiniteQuery` options of every list route. `pageParam` is the request's `cursor`. */
-export const cursorPagination: CursorPagination = {
-  initialPageParam: undefined,
-  getNextPageParam: (lastPage) => lastPage.nextCursor ?? undefined,
+export const cursorPagination = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: getNextCursor,
 };
 
 export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {

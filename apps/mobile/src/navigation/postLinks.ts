@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
@@ -35,7 +35,7 @@ export function usePostLinkNavigation(): void {
   useEffect(() => {
     if (postId) {
       usePendingLinkStore.setState({ postId: null });
-      navigation.navigate('PostDetail', { postId });
+      navigation.dispatch(StackActions.push('PostDetail', { postId }));
     }
   }, [navigation, postId]);
 }

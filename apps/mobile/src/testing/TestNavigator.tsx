@@ -1,8 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
+  createNavigatorFactory,
   NavigationContainer,
   type NavigationContainerRef,
   type ParamListBase,
+  TabRouter,
+  useNavigationBuilder,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode, Ref } from 'react';
@@ -37,8 +39,15 @@ const STACK_ROUTE_NAMES: RouteName[] = [
   'ModerationQueue',
 ];
 
+/** Stands in for the bottom tab view, which sets state from a timer that a test cannot await. */
+function FocusedTabNavigator({ children }: { children: ReactNode }) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(TabRouter, { children });
+  const focusedRoute = state.routes[state.index]!;
+  return <NavigationContent>{descriptors[focusedRoute.key]?.render()}</NavigationContent>;
+}
+
 const Stack = createNativeStackNavigator();
-const Tab = createBottomTabNavigator();
+const Tab = createNavigatorFactory(FocusedTabNavigator)();
 
 interface TestNavigatorProps {
   ref: Ref<NavigationContainerRef<ParamListBase>>;
@@ -58,7 +67,7 @@ export function TestNavigator({ ref, route, renderRoute }: TestNavigatorProps) {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs">
           {() => (
-            <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={() => null}>
+            <Tab.Navigator>
               {TAB_NAMES.map((name) => (
                 <Tab.Screen key={name} name={name}>
                   {getRenderer(name)}

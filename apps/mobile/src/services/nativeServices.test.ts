@@ -1,0 +1,20 @@
+import { Linking, Platform } from 'react-native';
+
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { nativeServices } from './nativeServices';
+
+test("openSettings opens the app's page in the system settings", async () => {
+  await nativeServices.systemSettings.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('each platform has its own date and time picker', () => {
+  const expectedPicker = Platform.select({
+    ios: IosDateTimePicker,
+    android: AndroidDateTimePicker,
+  });
+
+  expect(nativeServices.DateTimePicker).toBe(expectedPicker);
+});
