@@ -14,6 +14,8 @@ import { getApiUrl } from './servers';
 type ModelMode = 'normal' | 'slow' | 'unreachable' | 'refusing' | 'malformed' | 'noFood';
 
 interface Fixtures {
+  /** An option for `test.use`, in a test that makes the app in `page` crash on purpose. */
+  allowsPageErrors: boolean;
   apiUrl: string;
   anonymousApi: ApiClient;
   /** A new, empty Free account that has completed profile setup. */
@@ -33,11 +35,22 @@ function failOnPageError(context: BrowserContext): void {
   context.on('weberror', (webError) => {
     expect.soft(webError.error(), `Uncaught page error: ${webError.error().stack}`).toBeUndefined();
   });
+  // React reports an error that a boundary caught through `console.error`. The browser's own
+  // messages about failed requests have no arguments.
+  context.on('console', (message) => {
+    if (message.type() === 'error' && message.args().length > 0) {
+      expect.soft(message.text(), 'Unexpected console.error call').toBeUndefined();
+    }
+  });
 }
 
 export const test = baseTest.extend<Fixtures>({
-  context: async ({ context }, provide) => {
-    failOnPageError(context);
+  allowsPageErrors: [false, { option: true }],
+
+  context: async ({ context, allowsPageErrors }, provide) => {
+    if (!allowsPageErrors) {
+      failOnPageError(context);
+    }
     await provide(context);
     await context.unrouteAll({ behavior: 'ignoreErrors' });
   },

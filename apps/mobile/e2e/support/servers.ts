@@ -25,10 +25,14 @@ function createBackendConfig(workerIndex: number) {
   const apiPort = getApiPort(workerIndex);
   const modelPort = apiPort + 1;
   const smtpPort = apiPort + 2;
+  const logPath = `test-results/backend-${workerIndex}.log`;
   return {
     name: `backend ${workerIndex}`,
-    command: 'rm -rf "$DATA_DIRECTORY" && npm run dev:api',
-    cwd: '../..',
+    command: [
+      'rm -rf "$DATA_DIRECTORY"',
+      'mkdir -p test-results',
+      `npm run --prefix ../.. dev:api > ${logPath} 2>&1 || tail -n 40 ${logPath} >&2`,
+    ].join('; '),
     url: `${getApiUrl(workerIndex)}/health`,
     timeout: START_TIMEOUT_MS,
     env: {
