@@ -1,0 +1,52 @@
+import type { Meal } from '@/api/generated';
+
+export interface DayTotals {
+  mealCount: number;
+  /** Null when no meal has a fiber range. */
+  fiber: { min: number; max: number } | null;
+  /** Null when no meal lists its ingredients. */
+  plantCount: number | null;
+  /** Null when the totals cover every meal in full. */
+  coverageNote: string | null;
+}
+
+function sumToOneDecimal(values: number[]): number {
+  return Math.round(values.reduce((sum, value) => sum + value, 0) * 10) / 10;
+}
+
+function describeCoverage(meals: Meal[]): string | null {
+  const coveredMeals = meals.filter((meal) => meal.nutrition?.fiber);
+  if (coveredMeals.length === 0) {
+    return 'No fiber estimate for this day';
+  }
+  const partialCount = coveredMeals.filter(
+    ({ nutritionCoverage }) =>
+      nutritionCoverage.fiberCoveredCount < nutritionCoverage.ingredientCount,
+  ).length;
+  const outdatedCount = coveredMeals.filter((meal) => meal.isNutritionOutdated).length;
+  if (coveredMeals.length === meals.length && partialCount === 0 && outdatedCount === 0) {
+    return null;
+  }
+  return [
+    `Based on ${coveredMeals.length} of ${meals.length} ${meals.length === 1 ? 'meal' : 'meals'}`,
+    partialCount > 0 && `${partialCount} only in part`,
+    outdatedCount > 0 && `${outdatedCount} may be outdated`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function calculateDayTotals(meals: Meal[]): DayTotals {
+  const fiberRanges = meals.flatMap((meal) => meal.nutrition?.fiber ?? []);
+  const fiber = {
+    min: sumToOneDecimal(fiberRanges.map(({ min }) => min)),
+    max: sumToOneDecimal(fiberRanges.map(({ max }) => max)),
+  };
+  const hasIngredients = meals.some((meal) => meal.ingredients.length > 0);
+  return {
+    mealCount: meals.length,
+    fiber: fiberRanges.length > 0 ? fiber : null,
+    plantCount: hasIngredients ? new Set(meals.flatMap((meal) => meal.plants)).size : null,
+    coverageNote: describeCoverage(meals),
+  };
+}
