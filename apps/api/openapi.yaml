@@ -83,6 +83,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /comments/{comment_id}:
+    delete:
+      operationId: deleteComment
+      parameters:
+      - in: path
+        name: comment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /evidence/citations:
     get:
       operationId: listCitations
@@ -144,6 +167,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Explanation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /feed:
+    get:
+      operationId: getFeed
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - feed
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
           description: ''
         default:
           description: Error
@@ -565,6 +614,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /meals/{meal_id}/post:
+    get:
+      operationId: getMealPost
+      description: '`postId` is null unless the caller owns the meal and has posted
+        it.'
+      parameters:
+      - in: path
+        name: meal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MealPost'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /meals/{meal_id}/reanalyze:
     post:
       operationId: reanalyzeMeal
@@ -819,6 +897,247 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /posts:
+    get:
+      operationId: searchPosts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+          minLength: 1
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: publishPost
+      description: If the meal has a post, updates its caption and visibility with
+        status 200.
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{post_id}:
+    get:
+      operationId: getPost
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deletePost
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{post_id}/comments:
+    get:
+      operationId: listComments
+      description: Newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createComment
+      parameters:
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /posts/{post_id}/reactions/{kind}:
+    put:
+      operationId: addReaction
+      parameters:
+      - in: path
+        name: kind
+        schema:
+          type: string
+          enum:
+          - save
+          - want
+        required: true
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: removeReaction
+      parameters:
+      - in: path
+        name: kind
+        schema:
+          type: string
+          enum:
+          - save
+          - want
+        required: true
+      - in: path
+        name: post_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /users/{user_id}/block:
     put:
       operationId: blockUser
@@ -903,6 +1222,48 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /users/{user_id}/posts:
+    get:
+      operationId: listUserPosts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: reaction
+        schema:
+          enum:
+          - save
+          - want
+          type: string
+          minLength: 1
+        description: List the posts that the user gave this reaction, in place of
+          their own posts.
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
         default:
           description: Error
           content:
@@ -1008,6 +1369,70 @@ components:
       - title
       - url
       - year
+    Comment:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        postId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        body:
+          type: string
+        status:
+          allOf:
+          - $ref: '#/components/schemas/Status'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - body
+      - createdAt
+      - id
+      - postId
+      - status
+      - userId
+    CommentInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        body:
+          type: string
+          maxLength: 300
+      required:
+      - body
+    CommentPage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+      required:
+      - nextCursor
+      - results
     CurrentUser:
       type: object
       description: The caller's own account.
@@ -1534,6 +1959,19 @@ components:
       required:
       - nextCursor
       - results
+    MealPost:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        postId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - postId
     MealType:
       enum:
       - breakfast
@@ -1751,6 +2189,145 @@ components:
       required:
       - free
       - premium
+    Post:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        dishName:
+          type: string
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostIngredient'
+        caption:
+          type: string
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        aiAssisted:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/Status'
+        counts:
+          $ref: '#/components/schemas/PostCounts'
+        isSaved:
+          type: boolean
+          description: The caller has a `save` reaction.
+        isWanted:
+          type: boolean
+          description: The caller has a `want` reaction.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - aiAssisted
+      - author
+      - caption
+      - counts
+      - createdAt
+      - dishName
+      - id
+      - ingredients
+      - isSaved
+      - isWanted
+      - photoKey
+      - status
+      - userId
+      - visibility
+    PostCounts:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        comments:
+          type: integer
+        saves:
+          type: integer
+        wants:
+          type: integer
+      required:
+      - comments
+      - saves
+      - wants
+    PostIngredient:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        name:
+          type: string
+        amount:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          $ref: '#/components/schemas/Unit'
+        ingredientKey:
+          type: string
+          nullable: true
+        icon:
+          type: string
+          nullable: true
+      required:
+      - amount
+      - icon
+      - ingredientKey
+      - name
+      - unit
+    PostInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        mealId:
+          type: string
+          format: uuid
+        caption:
+          type: string
+          default: ''
+          maxLength: 500
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+      required:
+      - mealId
+      - visibility
+    PostPage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+      required:
+      - nextCursor
+      - results
     ProfileInput:
       type: object
       description: |-
@@ -1824,6 +2401,11 @@ components:
       enum:
       - ai
       - manual
+      type: string
+    Status:
+      enum:
+      - visible
+      - hidden
       type: string
     StudyDesign:
       enum:
@@ -1911,6 +2493,11 @@ components:
       - displayName
       - handle
       - id
+    Visibility:
+      enum:
+      - public
+      - followers
+      type: string
     ErrorResponse:
       type: object
       properties:

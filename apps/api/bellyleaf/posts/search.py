@@ -1,21 +1,13 @@
 """Word-prefix search over dish and ingredient names, ignoring case and accents."""
 
-import re
-import sys
 from collections.abc import Iterable
 
 from django.db.models import QuerySet
 
-from bellyleaf.common.text import normalize_text
+from bellyleaf.common.text import get_prefix_range, split_search_terms, split_words
 from bellyleaf.posts.models import Post, PostSearchWord
 
-MAX_SEARCH_TERM_COUNT = 5
 RARE_TERM_MATCH_LIMIT = 500
-
-
-def split_words(text: str) -> list[str]:
-    """Return the distinct normalized words of `text`, in order of first occurrence."""
-    return list(dict.fromkeys(re.findall(r"\w+", normalize_text(text))))
 
 
 def build_search_text(names: Iterable[str]) -> str:
@@ -35,14 +27,13 @@ def search_posts(posts: QuerySet[Post], text: str) -> QuerySet[Post]:
     A frequent term fills a page after a short newest-first scan. A rare term would scan the whole
     table, so the word index supplies its few candidates instead.
     """
-    terms = split_words(text)[:MAX_SEARCH_TERM_COUNT]
+    terms = split_search_terms(text)
     if not terms:
         return posts.none()
 
     for term in terms:
         posts = posts.filter(search_text__contains=f" {term}")
-        # SQLite serves a range from the index, but not the LIKE that `startswith` compiles to.
-        matches = PostSearchWord.objects.filter(word__range=(term, term + chr(sys.maxunicode)))
+        matches = PostSearchWord.objects.filter(word__range=get_prefix_range(term))
         if not matches[RARE_TERM_MATCH_LIMIT:].exists():
             posts = posts.filter(id__in=matches.values("post_id"))
     return posts

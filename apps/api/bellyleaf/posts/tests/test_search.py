@@ -1,0 +1,47 @@
+import pytest
+
+from bellyleaf.meals.tests.factories import IngredientFactory
+from bellyleaf.posts import search
+from bellyleaf.posts.tests.factories import PostFactory
+from bellyleaf.posts.tests.support import get_all_result_ids, get_ids, publish_meal
+
+
+def search_post_ids(client, text):
+    return get_all_result_ids(client, "/posts", search=text)
+
+
+@pytest.mark.parametrize("text", ["creme", "CRÈME", "brul", "tart creme", " brûlée, ", "style"])
+def test_search_matches_word_prefixes_of_dish_name(api_client, text):
+    post = PostFactory(dish_name="Paris-style Crème Brûlée tart")
+    PostFactory(dish_name="Lasagna")
+
+    assert search_post_ids(api_client, text) == get_ids(post)
+
+
+@pytest.mark.parametrize("text", ["agna", "lasagna soup", "%", "_", "🥦"])
+def test_search_requires_every_term_to_start_a_word(api_client, text):
+    PostFactory(dish_name="Lasagna")
+
+    assert search_post_ids(api_client, text) == []
+
+
+def test_search_matches_ingredient_name(api_client, user):
+    ingredient = IngredientFactory(meal__user=user, name="Jalapeño")
+    post = publish_meal(api_client, ingredient.meal).json()
+
+    assert search_post_ids(api_client, "jalapeno") == [post["id"]]
+
+
+def test_post_with_two_matching_words_is_listed_once(api_client):
+    post = PostFactory(dish_name="Chicken with chickpeas")
+
+    assert search_post_ids(api_client, "chick") == get_ids(post)
+
+
+@pytest.mark.parametrize("match_limit", [5, 500], ids=["frequent term", "rare term"])
+def test_search_lists_all_matches_newest_first(api_client, monkeypatch, match_limit):
+    monkeypatch.setattr(search, "RARE_TERM_MATCH_LIMIT", match_limit)
+    posts = PostFactory.create_batch(23, dish_name="Lentil soup")
+    PostFactory(dish_name="Lasagna")
+
+    assert search_post_ids(api_client, "lentil") == get_ids(*reversed(posts))
