@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useUsageQuery } from '@/api/usage';
+import { AppText } from '@/components/ui/AppText';
+import { QuotaBadge } from '@/components/ui/QuotaBadge';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDeferredAction } from '@/components/ui/useDeferredAction';
+import { spacing } from '@/theme';
+import { MEDICAL_DISCLAIMER } from '@/utils/disclaimer';
+
+import { ExplanationContent } from './ExplanationContent';
+
+interface ExplanationSheetProps {
+  /** The ingredient to explain; null closes the sheet. */
+  ingredient: { name: string; ingredientKey: string | null } | null;
+  onClose: () => void;
+}
+
+export function ExplanationSheet({ ingredient, onClose }: ExplanationSheetProps) {
+  const navigation = useNavigation();
+  const { deferAction, runDeferredAction } = useDeferredAction();
+
+  function openPaywall() {
+    deferAction(() => navigation.navigate('Paywall'));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible={ingredient !== null}
+      onClose={onClose}
+      onClosed={runDeferredAction}
+      footer={<ExplanationFooter />}
+    >
+      {ingredient && (
+        <ExplanationContent
+          name={ingredient.name}
+          ingredientKey={ingredient.ingredientKey}
+          onUpgrade={openPaywall}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function ExplanationFooter() {
+  const { data: usage } = useUsageQuery();
+
+  return (
+    <View style={styles.footer}>
+      <AppText variant="caption" style={styles.disclaimer}>
+        {MEDICAL_DISCLAIMER}
+      </AppText>
+      <QuotaBadge usage={usage?.explanations} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  disclaimer: { flexGrow: 1, flexBasis: 150 },
+});
