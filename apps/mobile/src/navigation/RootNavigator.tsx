@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CodeEntryScreen } from '@/screens/sign-in/CodeEntryScreen';
 import { ProfileSetupScreen } from '@/screens/sign-in/ProfileSetupScreen';
 import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
+import { SourcesScreen } from '@/screens/sources/SourcesScreen';
 import { type Session, useSessionStore } from '@/state/sessionStore';
 
 import { MainTabs } from './MainTabs';
@@ -39,6 +40,7 @@ export function RootNavigator() {
         {accountStatus === 'signedIn' && (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Sources" component={SourcesScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -58,8 +58,8 @@ export function MethodSummary() {
           What the levels mean
         </AppText>
         <AppText>
-          A benefit is something people can notice, like better regularity or less bloating. A change
-          in gut bacteria alone does not count.
+          A benefit is something people can notice, like better regularity or less bloating. A
+          change in gut bacteria alone does not count.
         </AppText>
         <ListCard>
           {LEVEL_DESCRIPTIONS.map(({ level, description }) => (
