@@ -12,6 +12,7 @@ import { mealResource } from '@/api/meals';
 import { createSyncTransport } from '@/api/syncTransport';
 import { usageQueryKey } from '@/api/usage';
 import { useServices } from '@/services';
+import { deletePhotoIfUnused } from '@/state/localPhotos';
 import { isSignedInAs, useSessionStore } from '@/state/sessionStore';
 import { countUnsyncedEntries } from '@/state/syncQueue/queueState';
 import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
@@ -42,7 +43,7 @@ export function useSyncRunner(): void {
     const runner = startSyncRunner({
       store: useSyncQueueStore,
       transport: createSyncTransport(photoFiles, userId),
-      onPhotoReleased: (photoPath) => void photoFiles.deletePhoto(photoPath),
+      onPhotoReleased: (photoPath) => deletePhotoIfUnused(photoFiles, photoPath),
       onOperationSettled: (operation) => invalidateChangedQueries(queryClient, operation),
     });
     activeRunner = runner;

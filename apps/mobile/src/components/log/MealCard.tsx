@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { MealImage } from '@/components/meal/MealImage';
+import { useStartMealDraft } from '@/hooks/useStartMealDraft';
+import type { JournalMeal } from '@/state/syncQueue/types';
+import { formatTime } from '@/utils/dateFormat';
+import { getMealTitle, MEAL_TYPE_LABELS } from '@/utils/meals';
+import { formatRange } from '@/utils/nutrition';
+
+import { EntryCard } from './EntryCard';
+
+function summarizeNutrition({ nutrition, isNutritionOutdated }: JournalMeal): string {
+  if (!nutrition) {
+    return 'No nutrition estimate';
+  }
+  return [
+    formatRange(nutrition.kcal, 'kcal'),
+    nutrition.fiber && `${formatRange(nutrition.fiber, 'g')} fiber`,
+    isNutritionOutdated && 'may be outdated',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function MealCard({ meal }: { meal: JournalMeal }) {
+  const navigation = useNavigation();
+  const { editMeal } = useStartMealDraft();
+
+  return (
+    <EntryCard
+      entry={meal}
+      image={
+        <MealImage
+          photoKey={meal.photoKey}
+          localPhoto={meal.localPhoto}
+          icons={meal.ingredients.map(({ icon }) => icon)}
+          size="thumbnail"
+          style={StyleSheet.absoluteFill}
+        />
+      }
+      caption={`${MEAL_TYPE_LABELS[meal.mealType]} · ${formatTime(meal.eatenAt, meal.timezoneOffset)}`}
+      title={getMealTitle(meal)}
+      summary={summarizeNutrition(meal)}
+      onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
+      onEdit={() => editMeal(meal)}
+    />
+  );
+}
