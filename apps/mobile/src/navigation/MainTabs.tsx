@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { LogScreen } from '@/screens/journal/LogScreen';
+
 import { usePostLinkNavigation } from './postLinks';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -11,7 +13,7 @@ export function MainTabs() {
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <></>
+      <Tab.Screen name="Log" component={LogScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { GutRecordScreen } from '@/screens/journal/GutRecordScreen';
 import { CodeEntryScreen } from '@/screens/sign-in/CodeEntryScreen';
 import { ProfileSetupScreen } from '@/screens/sign-in/ProfileSetupScreen';
 import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
@@ -40,6 +41,7 @@ export function RootNavigator() {
         {accountStatus === 'signedIn' && (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="GutRecord" component={GutRecordScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
           </>
         )}
