@@ -1,8 +1,9 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import type { Comment, Post, ReactionKind } from './generated';
+import type { Comment, ListUserPostsReaction, Post } from './generated';
 import { flattenPages, type Page } from './pagination';
 
+export type ReactionKind = ListUserPostsReaction;
 export type UserPostList = 'posts' | ReactionKind;
 
 export const postKeys = {

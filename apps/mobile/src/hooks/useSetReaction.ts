@@ -2,8 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
-import { addReaction, type Post, type ReactionKind, removeReaction } from '@/api/generated';
-import { postKeys, removeCachedPosts, updateCachedPost } from '@/api/postCache';
+import { addReaction, type Post, removeReaction } from '@/api/generated';
+import { postKeys, type ReactionKind, removeCachedPosts, updateCachedPost } from '@/api/postCache';
 import { useSerialToggle } from '@/api/useSerialToggle';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { showErrorToast } from '@/components/ui/toasts';
