@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/theme';
 
 import { Photo } from './Photo';
@@ -38,14 +37,14 @@ export function Avatar({ user, size = 40, photoPath }: AvatarProps) {
       ]}
     >
       {initial ? (
-        {initial ? <AppText
+        <AppText
           variant="heading"
           color={tone}
           allowFontScaling={false}
           style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size }}
         >
           {initial}
-        </AppText> : <Icon name="user" size={size * INITIAL_SIZE_RATIO} color={tone} />}
+        </AppText>
       ) : (
         <Icon name="user" size={size / 2} color={tone} />
       )}
