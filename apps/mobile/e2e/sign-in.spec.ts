@@ -90,3 +90,17 @@ test('signing out during setup returns to Welcome', async ({ page, anonymousApi 
 
   await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
 });
+
+test('a missing disclaimer acceptance scrolls into view on a small phone', async ({
+  page,
+  anonymousApi,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, anonymousApi);
+  await page.getByLabel('Display name').fill('Sam Rivera');
+  await page.getByLabel('Handle').fill('sam_eats');
+
+  await page.getByRole('button', { name: 'Start my journal' }).click();
+
+  await expect(page.getByText('Please accept this to continue.')).toBeInViewport();
+});

@@ -53,5 +53,5 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.xs },
+  fields: { gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { type FieldErrors, useForm } from 'react-hook-form';
 
 import { useCurrentUser, useUpdateProfile } from '@/api/account';
 import { getErrorMessage } from '@/api/errorMessages';
@@ -10,8 +10,13 @@ import { showErrorToast } from '@/components/ui/toasts';
 
 import { profileSchema, type ProfileValues } from './profileSchema';
 
+interface ProfileFormOptions {
+  onSaved?: () => void;
+  onInvalid?: (errors: FieldErrors<ProfileValues>) => void;
+}
+
 /** The state and submission of the form that `ProfileFields` renders. */
-export function useProfileForm({ onSaved }: { onSaved?: () => void } = {}) {
+export function useProfileForm({ onSaved, onInvalid }: ProfileFormOptions = {}) {
   const user = useCurrentUser();
   const uploadPhoto = useUploadPhoto();
   const updateProfile = useUpdateProfile();
@@ -52,7 +57,7 @@ export function useProfileForm({ onSaved }: { onSaved?: () => void } = {}) {
     setFocus,
     isDirty: formState.isDirty,
     isSubmitting: formState.isSubmitting,
-    submit: () => void handleSubmit(saveProfile)(),
+    submit: () => void handleSubmit(saveProfile, onInvalid)(),
   };
 }
 

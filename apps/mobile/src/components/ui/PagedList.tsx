@@ -40,10 +40,11 @@ export function PagedList<Item>({
     [query.data],
   );
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchNextPageError) return;
+    // FlashList reports the end only once, so a refetch in progress is awaited, not skipped.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderPlaceholder() {
@@ -61,7 +62,7 @@ export function PagedList<Item>({
       data={items}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

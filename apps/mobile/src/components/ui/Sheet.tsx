@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 
 import { createStyleHook, radius, spacing, useTheme } from '@/theme';
@@ -24,7 +24,7 @@ interface SheetProps {
 
 export function Sheet(props: SheetProps) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
   const isUserDismissalRef = useRef(false);
   // ActionSheet's swipe gesture retains the callbacks of its first render.
@@ -33,6 +33,13 @@ export function Sheet(props: SheetProps) {
   // The last visible props stay rendered during the close animation; null unmounts the sheet.
   const [renderedProps, setRenderedProps] = useState<SheetProps | null>(null);
   if (props.visible && renderedProps !== props) setRenderedProps(props);
+
+  // ActionSheet repositions itself only when its content resizes. A window resize (split screen,
+  // a foldable) therefore toggles a 1 pt spacer.
+  const [spacerHeight, setSpacerHeight] = useState(0);
+  const windowObserver = (
+    <View onLayout={() => setSpacerHeight((height) => 1 - height)} style={styles.windowObserver} />
+  );
 
   useEffect(() => {
     latestPropsRef.current = props;
@@ -66,10 +73,11 @@ export function Sheet(props: SheetProps) {
       onBeforeClose={handleCloseStart}
       onClose={handleCloseEnd}
       overlayColor={colors.overlay}
-      defaultOverlayOpacity={isDark ? 0.65 : 0.42}
+      defaultOverlayOpacity={1}
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
       containerStyle={styles.container}
       indicatorStyle={styles.indicator}
+      ExtraOverlayComponent={windowObserver}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {title ? (
@@ -83,6 +91,7 @@ export function Sheet(props: SheetProps) {
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={{ height: spacerHeight }} />
     </ActionSheet>
   );
 }
@@ -93,6 +102,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
+  windowObserver: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   indicator: { width: 40, height: 4, marginTop: 10, backgroundColor: colors.borderStrong },
   content: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.lg },
   header: {

@@ -19,7 +19,7 @@ const toastConfig: ToastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.md} />;
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
 }
 
 interface ToastMessageProps {

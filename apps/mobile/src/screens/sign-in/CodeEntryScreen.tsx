@@ -87,8 +87,8 @@ export function CodeEntryScreen({ route }: RootStackScreenProps<'CodeEntry'>) {
           Check your email
         </AppText>
         <AppText>
-          Enter the {CODE_LENGTH}-digit code we sent to{' '}
-          <AppText variant="bodyStrong">{email}</AppText>. It works for 10 minutes.
+          We sent a {CODE_LENGTH}-digit code, good for 10 minutes, to{' '}
+          <AppText variant="bodyStrong">{email}</AppText>
         </AppText>
       </View>
       <View style={styles.section}>
@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

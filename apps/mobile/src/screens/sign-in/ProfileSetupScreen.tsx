@@ -1,5 +1,7 @@
+import { useRef } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useSignOut } from '@/api/account';
 import { ProfileFields } from '@/components/profile/ProfileFields';
@@ -13,11 +15,28 @@ import { spacing } from '@/theme';
 import { MEDICAL_DISCLAIMER } from '@/utils/disclaimer';
 
 export function ProfileSetupScreen() {
-  const profileForm = useProfileForm();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const profileForm = useProfileForm({
+    // An invalid text field scrolls into view when it receives the focus; the checkbox does not.
+    onInvalid: (errors) => {
+      if (!errors.displayName && !errors.handle) scrollRef.current?.scrollToEnd();
+    },
+  });
   const signOut = useSignOut();
 
   return (
-    <Screen offlineMessage="Connect to finish setting up." contentStyle={styles.content}>
+    <Screen
+      scrollRef={scrollRef}
+      footer={
+        <Button
+          label="Start my journal"
+          pending={profileForm.isSubmitting}
+          onPress={profileForm.submit}
+        />
+      }
+      offlineMessage="Connect to finish setting up."
+      contentStyle={styles.content}
+    >
       <View style={styles.section}>
         <AppText role="heading" variant="title">
           Set up your profile
@@ -40,21 +59,13 @@ export function ProfileSetupScreen() {
           )}
         />
       </Card>
-      {/* The button scrolls with the form, so that the required disclaimer is always seen first. */}
-      <View style={styles.actions}>
-        <Button
-          label="Start my journal"
-          pending={profileForm.isSubmitting}
-          onPress={profileForm.submit}
-        />
-        <Button
-          label="Use another account"
-          variant="text"
-          size="compact"
-          color="textSecondary"
-          onPress={() => void signOut()}
-        />
-      </View>
+      <Button
+        label="Use another account"
+        variant="text"
+        size="compact"
+        color="textSecondary"
+        onPress={() => void signOut()}
+      />
     </Screen>
   );
 }
@@ -63,5 +74,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.xl },
   section: { gap: spacing.sm },
   disclaimer: { gap: spacing.xs, paddingBottom: spacing.md },
-  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs },
 });
