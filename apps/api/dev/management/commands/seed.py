@@ -1,13 +1,23 @@
+from datetime import datetime
 from typing import Any
 
 from django.core.management.base import BaseCommand
+from django.db import transaction
 
-from dev.logins import TEST_LOGINS, get_or_create_user
+from bellyleaf.accounts.models import User
+from dev.logins import get_login_user
+from dev.seed.community import seed_community
+from dev.seed.diaries import seed_diary
 
 
 class Command(BaseCommand):
-    help = "Create the test logins."
+    help = "Fill an empty database with the test logins, their diaries and a sample feed."
 
+    @transaction.atomic
     def handle(self, *args: Any, **options: Any) -> None:
-        for account in TEST_LOGINS.values():
-            get_or_create_user(account)
+        if User.objects.exists():
+            return
+        now = datetime.now().astimezone()
+        seed_community(now)
+        seed_diary(get_login_user("free"), now)
+        seed_diary(get_login_user("premium"), now)
