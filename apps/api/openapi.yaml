@@ -1391,7 +1391,7 @@ components:
           type: string
         status:
           allOf:
-          - $ref: '#/components/schemas/Status'
+          - $ref: '#/components/schemas/ContentStatus'
           readOnly: true
         createdAt:
           type: string
@@ -1433,6 +1433,11 @@ components:
       required:
       - nextCursor
       - results
+    ContentStatus:
+      enum:
+      - visible
+      - hidden
+      type: string
     CurrentUser:
       type: object
       description: The caller's own account.
@@ -2221,7 +2226,7 @@ components:
         aiAssisted:
           type: boolean
         status:
-          $ref: '#/components/schemas/Status'
+          $ref: '#/components/schemas/ContentStatus'
         counts:
           $ref: '#/components/schemas/PostCounts'
         isSaved:
@@ -2401,11 +2406,6 @@ components:
       enum:
       - ai
       - manual
-      type: string
-    Status:
-      enum:
-      - visible
-      - hidden
       type: string
     StudyDesign:
       enum:

@@ -164,6 +164,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_NAME_OVERRIDES": {
+        "ContentStatus": "bellyleaf.posts.models.ContentStatus",
         "NotificationType": "bellyleaf.notifications.models.NotificationType",
     },
     "POSTPROCESSING_HOOKS": [
