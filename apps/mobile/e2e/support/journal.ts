@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import type { GutRecord, GutRecordInput, Meal, MealInput } from '../../src/api/generated';
 import type { Account } from './accounts';
 
@@ -37,4 +39,8 @@ export async function listMeals(account: Account): Promise<Meal[]> {
 
 export async function listGutRecords(account: Account): Promise<GutRecord[]> {
   return (await account.api.get<{ results: GutRecord[] }>('/gut-records')).results;
+}
+
+export async function openLog(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Log' }).click();
 }
