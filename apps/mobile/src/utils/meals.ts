@@ -34,8 +34,11 @@ export function formatAmount({ amount, unit }: Pick<MealIngredient, 'amount' | '
   return `${amount} ${unit}${isPlural ? 's' : ''}`;
 }
 
+export function hasPhoto(meal: { photoKey: string | null; localPhoto: string | null }): boolean {
+  return meal.photoKey !== null || meal.localPhoto !== null;
+}
+
 /** Returns whether the meal has a photo whose estimate it does not use. */
 export function canAnalyzePhoto(meal: Meal & { localPhoto: string | null }): boolean {
-  const hasPhoto = meal.photoKey !== null || meal.localPhoto !== null;
-  return hasPhoto && (meal.source === 'manual' || meal.aiStatus !== 'done');
+  return hasPhoto(meal) && (meal.source === 'manual' || meal.aiStatus !== 'done');
 }
