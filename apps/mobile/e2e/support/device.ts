@@ -41,6 +41,8 @@ async function serveAppFile(route: Route): Promise<void> {
 
 /** Disconnects the device. The app's own files stay available, as they do on a phone. */
 export async function goOffline(page: Page): Promise<void> {
+  // Chromium treats a page served by a route as public, and then guards its calls to the local API.
+  await page.context().grantPermissions(['local-network-access'], { origin: WEB_URL });
   await page.context().route(`${WEB_URL}/**`, serveAppFile);
   await page.context().setOffline(true);
 }
