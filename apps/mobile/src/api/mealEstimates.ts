@@ -5,6 +5,8 @@ import type { IngredientRow } from '@/utils/ingredientRows';
 import { calculateNutrition, listFrequentMeals } from './generated';
 import { mealResource } from './meals';
 
+export const ESTIMATE_DEBOUNCE_MS = 350;
+
 export function useFrequentMealsQuery() {
   return useQuery({
     queryKey: [...mealResource.queryKey, 'frequent'],

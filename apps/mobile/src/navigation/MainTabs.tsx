@@ -1,5 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { RecordSheet } from '@/components/record/RecordSheet';
+import { useRecordSheet } from '@/hooks/useRecordSheet';
 import { LogScreen } from '@/screens/journal/LogScreen';
 
 import { usePostLinkNavigation } from './postLinks';
@@ -8,12 +10,29 @@ import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** Returns the day that the Log shows, while the Log is the focused tab. */
+function getSelectedDate({ routes, index }: BottomTabBarProps['state']): string | undefined {
+  const route = routes[index];
+  const params: TabParamList['Log'] = route?.name === 'Log' ? route.params : undefined;
+  return params?.date;
+}
+
 export function MainTabs() {
+  const { openRecordSheet } = useRecordSheet();
+
   usePostLinkNavigation();
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Log" component={LogScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => (
+          <TabBar {...props} onRecordPress={() => openRecordSheet(getSelectedDate(props.state))} />
+        )}
+      >
+        <Tab.Screen name="Log" component={LogScreen} />
+      </Tab.Navigator>
+      <RecordSheet />
+    </>
   );
 }

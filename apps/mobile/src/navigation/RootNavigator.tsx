@@ -2,6 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { GutRecordScreen } from '@/screens/journal/GutRecordScreen';
+import { AnalyzingScreen } from '@/screens/meal/AnalyzingScreen';
+import { ReviewMealScreen } from '@/screens/meal/ReviewMealScreen';
 import { CodeEntryScreen } from '@/screens/sign-in/CodeEntryScreen';
 import { ProfileSetupScreen } from '@/screens/sign-in/ProfileSetupScreen';
 import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
@@ -41,6 +43,8 @@ export function RootNavigator() {
         {accountStatus === 'signedIn' && (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Analyzing" component={AnalyzingScreen} />
+            <Stack.Screen name="ReviewMeal" component={ReviewMealScreen} />
             <Stack.Screen name="GutRecord" component={GutRecordScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
           </>

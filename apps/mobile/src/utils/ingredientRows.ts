@@ -1,5 +1,7 @@
 import type { Food, MealIngredient } from '@/api/generated';
 
+const LOW_CONFIDENCE_THRESHOLD = 0.6;
+
 export type IngredientRow = Pick<MealIngredient, 'name' | 'amount' | 'unit'>;
 
 function normalizeName(name: string): string {
@@ -45,6 +47,10 @@ export function resolveRow(
     aiSuggested: false,
     confidence: null,
   };
+}
+
+export function hasLowConfidence({ confidence }: MealIngredient): boolean {
+  return confidence !== null && confidence < LOW_CONFIDENCE_THRESHOLD;
 }
 
 export function getDistinctPlants(rows: MealIngredient[], foods: readonly Food[]): string[] {

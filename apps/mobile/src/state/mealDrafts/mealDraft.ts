@@ -8,6 +8,11 @@ import { getDefaultMealType } from '@/utils/meals';
 
 import { MAX_INGREDIENT_COUNT, type MealFormValues, toFormValues, toRowValues } from './mealForm';
 
+export const NO_NUTRITION = {
+  nutrition: null,
+  nutritionCoverage: { ingredientCount: 0, coveredCount: 0, fiberCoveredCount: 0 },
+};
+
 export interface MealDraft {
   /** The meal to which `values` apply. It has the draft's id, photo key and last known ranges. */
   baseMeal: Meal;
@@ -48,9 +53,8 @@ export function createNewMeal(time: EntryTime, content: Partial<Meal> = {}): Mea
     source: 'manual',
     aiStatus: 'none',
     editedAfterAi: false,
-    nutrition: null,
-    nutritionCoverage: { ingredientCount: 0, coveredCount: 0, fiberCoveredCount: 0 },
     isNutritionOutdated: false,
+    ...NO_NUTRITION,
     ...content,
     ...toMealTimeFields(time),
     id: randomUUID(),

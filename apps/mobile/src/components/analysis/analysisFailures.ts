@@ -1,0 +1,40 @@
+import { getErrorMessage } from '@/api/errorMessages';
+import { ApiError } from '@/api/errors';
+
+export interface AnalysisFailure {
+  title: string;
+  message: string;
+}
+
+export const OFFLINE_FAILURE: AnalysisFailure = {
+  title: 'No connection',
+  message: 'Your photo is kept. Save the meal by hand now and analyze it later.',
+};
+
+const FAILURES_BY_CODE: Record<string, AnalysisFailure> = {
+  model_timeout: {
+    title: 'That took too long',
+    message: "The AI didn't answer in time. No analysis was used, and your photo is kept.",
+  },
+  model_unreachable: {
+    title: "The AI isn't available",
+    message: "We couldn't reach it just now. No analysis was used, and your photo is kept.",
+  },
+  model_refused: {
+    title: 'The AI declined this photo',
+    message: "It wouldn't give an estimate. No analysis was used, and your photo is kept.",
+  },
+  model_reply_malformed: {
+    title: "That didn't add up",
+    message: "We couldn't use the AI's answer. No analysis was used, and your photo is kept.",
+  },
+  no_food: {
+    title: 'No food found',
+    message: 'A bright shot of the whole plate works best. No analysis was used.',
+  },
+};
+
+export function getAnalysisFailure(error: Error): AnalysisFailure {
+  const failure = error instanceof ApiError ? FAILURES_BY_CODE[error.code] : undefined;
+  return failure ?? { title: "That didn't go through", message: getErrorMessage(error) };
+}

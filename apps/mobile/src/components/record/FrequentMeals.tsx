@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import type { Meal } from '@/api/generated';
+import { MealImage } from '@/components/meal/MealImage';
+import { AppText } from '@/components/ui/AppText';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { radius, spacing } from '@/theme';
+
+interface FrequentMealsProps {
+  meals: Meal[];
+  onSelect: (meal: Meal) => void;
+}
+
+export function FrequentMeals({ meals, onSelect }: FrequentMealsProps) {
+  if (meals.length === 0) return null;
+
+  return (
+    <View style={styles.section}>
+      <SectionLabel>Log again</SectionLabel>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.tiles}
+      >
+        {meals.map((meal) => (
+          <PressableScale
+            key={meal.id}
+            aria-label={`Log ${meal.dishName} again`}
+            onPress={() => onSelect(meal)}
+            style={styles.tile}
+          >
+            <MealImage
+              photoKey={meal.photoKey}
+              icons={meal.ingredients.map((row) => row.icon)}
+              size="thumbnail"
+              style={styles.image}
+            />
+            <AppText variant="chip" numberOfLines={2}>
+              {meal.dishName}
+            </AppText>
+          </PressableScale>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, paddingTop: spacing.xs },
+  scrollView: { marginHorizontal: -spacing.screen },
+  tiles: { gap: 10, paddingHorizontal: spacing.screen },
+  tile: { width: 104, gap: 6 },
+  image: { height: 76, borderRadius: radius.tile },
+});

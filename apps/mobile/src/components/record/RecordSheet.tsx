@@ -1,0 +1,157 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFrequentMealsQuery } from '@/api/mealEstimates';
+import { useUsageQuery } from '@/api/usage';
+import { PhotoPermissionSheet } from '@/components/meal/PhotoPermissionSheet';
+import { AppText } from '@/components/ui/AppText';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { QuotaBadge } from '@/components/ui/QuotaBadge';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDeferredAction } from '@/components/ui/useDeferredAction';
+import { useSheet } from '@/components/ui/useSheet';
+import { useDiscardDraft } from '@/hooks/useDiscardDraft';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useMealPhotoPicker } from '@/hooks/useMealPhotoPicker';
+import { type PickedPhoto, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
+import { useRecordSheet, useRecordSheetStore } from '@/hooks/useRecordSheet';
+import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
+import { useStartMealDraft } from '@/hooks/useStartMealDraft';
+import { useToday } from '@/hooks/useToday';
+import type { PhotoSource } from '@/services';
+import { spacing } from '@/theme';
+import { formatDay } from '@/utils/dateFormat';
+
+import { AnalysisLimitSheet } from './AnalysisLimitSheet';
+import { DraftList } from './DraftList';
+import { FrequentMeals } from './FrequentMeals';
+import { PhotoSourceTiles } from './PhotoSourceTiles';
+
+/** The sheet behind the tab bar's Record button, and the sheets to which it leads. */
+export function RecordSheet() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const isAtLimit = useRemainingAnalysisCount() === 0;
+  const { data: frequentMeals = [] } = useFrequentMealsQuery();
+  const { openDraft, startManualMeal, startPhotoMeal, logMealAgain } = useStartMealDraft();
+  const { pickMealPhoto, permissionSheetProps } = useMealPhotoPicker();
+  const discardDraft = useDiscardDraft();
+
+  const { isOpen, date } = useRecordSheetStore();
+  const { closeRecordSheet } = useRecordSheet();
+  const { deferAction, runDeferredAction } = useDeferredAction();
+  const limitSheet = useSheet();
+  const [selectedSource, setSelectedSource] = useState<PhotoSource>('camera');
+  const [mealIdToDiscard, setMealIdToDiscard] = useState<string | null>(null);
+  const pastDate = date === today ? undefined : date;
+
+  function closeSheet(afterClose: () => void) {
+    deferAction(afterClose);
+    closeRecordSheet();
+  }
+
+  function handlePhoto(photo: PickedPhoto) {
+    startPhotoMeal(photo, isOnline && !isAtLimit ? 'Analyzing' : 'ReviewMeal', pastDate);
+  }
+
+  function selectSource(source: PhotoSource) {
+    setSelectedSource(source);
+    closeSheet(isAtLimit ? limitSheet.open : () => void pickMealPhoto(source, handlePhoto));
+  }
+
+  function startManualEntry() {
+    startManualMeal(pastDate);
+  }
+
+  useRecoveredPhoto('meal', handlePhoto);
+
+  return (
+    <>
+      <Sheet
+        visible={isOpen}
+        onClose={closeRecordSheet}
+        onClosed={runDeferredAction}
+        title="Record"
+        trailing={<AnalysisQuota />}
+      >
+        {pastDate && (
+          <Notice
+            icon="calendar"
+            tone="brand"
+            message={`Adding to ${formatDay(pastDate, today)}`}
+          />
+        )}
+        {!isOnline && (
+          <Notice
+            icon="offline"
+            message="AI needs a connection. Save a photo now and analyze it later."
+          />
+        )}
+        <DraftList
+          onResume={(draft) => closeSheet(() => openDraft(draft))}
+          onDiscard={(draft) => closeSheet(() => setMealIdToDiscard(draft.baseMeal.id))}
+        />
+        <PhotoSourceTiles onSelect={selectSource} />
+        <ListCard>
+          <ListRow
+            title="Manual entry"
+            subtitle="Type it in, no AI needed"
+            icon="edit"
+            trailing={null}
+            onPress={() => closeSheet(startManualEntry)}
+          />
+          <ListRow
+            title="Gut record"
+            subtitle="Only you can see it"
+            icon="lock"
+            tone="gutData"
+            trailing={null}
+            onPress={() => closeSheet(() => navigation.navigate('GutRecord', { date: pastDate }))}
+          />
+        </ListCard>
+        <FrequentMeals
+          meals={frequentMeals}
+          onSelect={(meal) => closeSheet(() => logMealAgain(meal, pastDate))}
+        />
+      </Sheet>
+      <AnalysisLimitSheet
+        sheet={limitSheet}
+        onManualEntry={startManualEntry}
+        onAddPhoto={() => void pickMealPhoto(selectedSource, handlePhoto)}
+      />
+      <PhotoPermissionSheet {...permissionSheetProps} onManualEntry={startManualEntry} />
+      <ConfirmSheet
+        visible={mealIdToDiscard !== null}
+        onClose={() => setMealIdToDiscard(null)}
+        title="Discard this draft?"
+        message="What you entered in it hasn't been saved."
+        confirmLabel="Discard"
+        destructive
+        onConfirm={() => mealIdToDiscard && discardDraft(mealIdToDiscard)}
+      />
+    </>
+  );
+}
+
+/** Mounts each time the sheet opens, which refetches a stale count. */
+function AnalysisQuota() {
+  const { data: usage } = useUsageQuery();
+
+  if (!usage) return null;
+
+  return (
+    <View accessible style={styles.quota}>
+      <AppText variant="caption">Analyses left</AppText>
+      <QuotaBadge usage={usage.analyses} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  quota: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,130 @@
+import { type Control, useController, type UseFormSetFocus } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { MealIngredient } from '@/api/generated';
+import { ExplanationButton } from '@/components/evidence/ExplanationButton';
+import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
+import { useSheet } from '@/components/ui/useSheet';
+import type { MealFormValues } from '@/state/mealDrafts/mealForm';
+import { spacing } from '@/theme';
+
+import { AmountField } from './AmountField';
+import { AmountMessage } from './AmountMessage';
+import { IngredientTile } from './IngredientTile';
+import { InlineTextInput } from './InlineTextInput';
+import { NameCounter } from './NameCounter';
+import { UnitSheet } from './UnitSheet';
+import { useResolvedIngredient } from './useResolvedIngredient';
+
+// Below this width, divided by the font scale, the amount moves under the name.
+const MIN_SINGLE_LINE_WIDTH = 370;
+
+interface IngredientRowFieldsProps {
+  control: Control<MealFormValues>;
+  setFocus: UseFormSetFocus<MealFormValues>;
+  index: number;
+  baseRows: MealIngredient[];
+  onActiveRowChange: (index: number | null) => void;
+  onExplain: (ingredient: MealIngredient) => void;
+  onRemove: () => void;
+}
+
+export function IngredientRowFields({
+  control,
+  setFocus,
+  index,
+  baseRows,
+  onActiveRowChange,
+  onExplain,
+  onRemove,
+}: IngredientRowFieldsProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH;
+  const unitSheet = useSheet();
+  const {
+    field: { ref: nameRef, ...name },
+    fieldState: { error: nameError },
+  } = useController({ control, name: `ingredients.${index}.name` });
+  const {
+    field: { ref: amountRef, ...amount },
+    fieldState: { error: amountError },
+  } = useController({ control, name: `ingredients.${index}.amount` });
+  const { field: unit } = useController({ control, name: `ingredients.${index}.unit` });
+  const ingredient = useResolvedIngredient(name.value, baseRows);
+  const rowLabel = ingredient.name || `ingredient ${index + 1}`;
+
+  const amountField = (
+    <AmountField
+      ref={amountRef}
+      rowLabel={rowLabel}
+      value={amount.value}
+      unit={unit.value}
+      isInvalid={amountError !== undefined}
+      onChangeText={amount.onChange}
+      onFocus={() => onActiveRowChange(null)}
+      onBlur={amount.onBlur}
+      onUnitPress={unitSheet.open}
+    />
+  );
+  const removeButton = (
+    <IconButton
+      icon="close"
+      label={`Remove ${rowLabel}`}
+      variant="plain"
+      color="textSecondary"
+      onPress={onRemove}
+    />
+  );
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <IngredientTile ingredient={ingredient} />
+        <View style={styles.texts}>
+          <InlineTextInput
+            ref={nameRef}
+            variant="bodyStrong"
+            aria-label={`Name of ingredient ${index + 1}`}
+            placeholder="Ingredient"
+            value={name.value}
+            onChangeText={name.onChange}
+            onFocus={() => onActiveRowChange(index)}
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus(`ingredients.${index}.amount`)}
+            style={styles.nameInput}
+          />
+          {!isSingleLine && <View style={styles.stackedAmount}>{amountField}</View>}
+          {ingredient.name !== '' && (
+            <View style={styles.explanationButton}>
+              <ExplanationButton ingredient={ingredient} onPress={() => onExplain(ingredient)} />
+            </View>
+          )}
+        </View>
+        {isSingleLine && amountField}
+        {removeButton}
+      </View>
+      <NameCounter name={name.value} />
+      {nameError?.message && <FieldError message={nameError.message} />}
+      <AmountMessage
+        amount={amount.value}
+        unit={unit.value}
+        errorMessage={amountError?.message}
+        onSelect={amount.onChange}
+      />
+      <UnitSheet {...unitSheet.props} value={unit.value} onChange={unit.onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: spacing.xs },
+  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  texts: { flex: 1, paddingLeft: 10, paddingRight: 2 },
+  nameInput: { paddingTop: 11, paddingBottom: 11 },
+  stackedAmount: { alignSelf: 'flex-start', marginBottom: spacing.md },
+  // The margins take back the padding that gives the name and the button their touch targets.
+  explanationButton: { zIndex: -1, marginTop: -spacing.lg - 2, marginBottom: -6 },
+});

@@ -1,0 +1,39 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { MealDraft } from '@/state/mealDrafts/mealDraft';
+import { updateDraft } from '@/state/mealDrafts/mealDraftStore';
+import { createMealSchema, type MealFormValues } from '@/state/mealDrafts/mealForm';
+import { hasPhoto } from '@/utils/meals';
+
+/** Returns a form that starts from the draft's values and writes each change back to it. */
+export function useMealForm({ baseMeal, localPhoto, values }: MealDraft) {
+  const schema = createMealSchema(hasPhoto({ ...baseMeal, localPhoto }));
+  const form = useForm<MealFormValues>({
+    defaultValues: values,
+    resolver: zodResolver(schema, undefined, { raw: true }),
+    mode: 'onTouched',
+  });
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: (formState) => storeValues(baseMeal.id, formState.values),
+      }),
+    [baseMeal.id, subscribe],
+  );
+
+  return form;
+}
+
+function storeValues(mealId: string, values: MealFormValues): void {
+  // react-hook-form mutates `values` in place, and also notifies when nothing has changed.
+  updateDraft(mealId, (draft) =>
+    JSON.stringify(values) === JSON.stringify(draft.values)
+      ? {}
+      : { values: structuredClone(values), hasUnsavedChanges: true },
+  );
+}

@@ -1,0 +1,118 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentUser } from '@/api/account';
+import { hasErrorCode } from '@/api/errors';
+import { AnalysisFailureMessage } from '@/components/analysis/AnalysisFailureMessage';
+import { getAnalysisFailure, OFFLINE_FAILURE } from '@/components/analysis/analysisFailures';
+import { AnalysisProgress } from '@/components/analysis/AnalysisProgress';
+import { ScanLine } from '@/components/analysis/ScanLine';
+import { Photo } from '@/components/photo/Photo';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { LimitNotice } from '@/components/ui/LimitNotice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useDraftAnalysis } from '@/hooks/useDraftAnalysis';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { applyAnalysis } from '@/state/mealDrafts/mealDraft';
+import { updateDraft, useDraft } from '@/state/mealDrafts/mealDraftStore';
+import { radius, spacing } from '@/theme';
+
+const MUTATION_CALLBACKS = { onError: () => triggerHaptic('error') };
+
+export function AnalyzingScreen({ navigation, route }: RootStackScreenProps<'Analyzing'>) {
+  const { mealId } = route.params;
+  const draft = useDraft(mealId);
+  const analysis = draft?.analysis;
+  const isOnline = useIsOnline();
+  const { plan } = useCurrentUser();
+  const { mutate: analyzePhoto, error } = useDraftAnalysis(mealId);
+  const isAtLimit = hasErrorCode(error, 'quota_exceeded');
+
+  useEffect(() => {
+    analyzePhoto(undefined, MUTATION_CALLBACKS);
+  }, [analyzePhoto]);
+
+  useEffect(() => {
+    if (analysis) {
+      triggerHaptic('success');
+      updateDraft(mealId, (currentDraft) => applyAnalysis(currentDraft, analysis));
+      navigation.replace('ReviewMeal', { mealId });
+    }
+  }, [analysis, mealId, navigation]);
+
+  function startManualEntry() {
+    updateDraft(mealId, () => ({ routeName: 'ReviewMeal' }));
+    navigation.replace('ReviewMeal', { mealId });
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          variant="close"
+          trailing={
+            error && !isAtLimit && <Badge label="Analysis failed" tone="error" icon="error" />
+          }
+        />
+      }
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            label="Manual entry"
+            variant="secondary"
+            onPress={startManualEntry}
+            style={styles.button}
+          />
+          {error && (
+            <Button
+              label="Retry"
+              disabled={!isOnline}
+              onPress={() => analyzePhoto(undefined, MUTATION_CALLBACKS)}
+              style={styles.button}
+            />
+          )}
+        </View>
+      }
+      offlineMessage="AI needs a connection."
+      contentStyle={styles.content}
+    >
+      <View style={styles.photoFrame}>
+        <Photo
+          photoKey={draft?.baseMeal.photoKey}
+          photoPath={draft?.localPhoto}
+          accessibilityLabel="Your meal photo"
+          style={StyleSheet.absoluteFill}
+        />
+        {!error && <ScanLine />}
+      </View>
+      {!error && <AnalysisProgress isUploaded={Boolean(draft?.baseMeal.photoKey)} />}
+      {error && !isAtLimit && (
+        <AnalysisFailureMessage {...(isOnline ? getAnalysisFailure(error) : OFFLINE_FAILURE)} />
+      )}
+      {isAtLimit && (
+        <LimitNotice
+          limitType="analyses"
+          plan={plan}
+          onUpgrade={() => navigation.navigate('Paywall')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+  photoFrame: {
+    flexGrow: 1,
+    minHeight: 140,
+    maxHeight: 440,
+    overflow: 'hidden',
+    borderRadius: radius.photo,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: 120 },
+});
