@@ -51,6 +51,12 @@ describe('errors', () => {
     await expect(request).rejects.toMatchObject({ code: 'unexpected_response', isTransient: true });
   });
 
+  test("a captive portal's page with status 200 is an error", async () => {
+    const request = sendTestRequest(() => HttpResponse.html('Sign in to the hotel network'));
+
+    await expect(request).rejects.toMatchObject({ code: 'unexpected_response' });
+  });
+
   test('a network failure is a transient error', async () => {
     const request = sendTestRequest(() => HttpResponse.error());
 

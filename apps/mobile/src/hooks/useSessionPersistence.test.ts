@@ -35,6 +35,15 @@ test('a restart restores the session without a request', async () => {
   expect(getSession()).toEqual(session);
 });
 
+test('a remount in the same process leaves the stored token in place', async () => {
+  const deleteToken = jest.spyOn(tokenStorage, 'deleteToken');
+
+  await stopApp();
+  await startApp();
+
+  expect(deleteToken).not.toHaveBeenCalled();
+});
+
 test('the token is kept out of AsyncStorage', async () => {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 

@@ -4,6 +4,8 @@ import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { nativeServices } from './nativeServices';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 test("openSettings opens the app's page in the system settings", async () => {
   await nativeServices.systemSettings.openSettings();
 

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { CurrentUser } from '@/api/generated';
 import type { TokenStorage } from '@/services';
 
-import { type Session, startSession, useSessionStore } from './sessionStore';
+import { getSession, type Session, startSession, useSessionStore } from './sessionStore';
 
 const USER_KEY = 'session-user/v1';
 
@@ -35,7 +35,8 @@ async function writeSession(tokenStorage: TokenStorage, session: Session | null)
 /** Starts the stored session, if there is one, without a network request. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
   const session = await readSession(tokenStorage);
-  if (session) {
+  // When Android recreates the activity, App remounts while the session is still in memory.
+  if (session && !getSession()) {
     await startSession(session);
   }
 }

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Button } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { DateTimePickerProps } from '@/services';
 import { renderWithProviders } from '@/testing';
@@ -11,7 +11,9 @@ const TOKYO_LUNCH = { instant: '2020-03-04T03:40:00.000Z', timezoneOffset: 540 }
 async function renderField(pickerResult: Date | null) {
   const onChange = jest.fn();
   function DateTimePicker({ onClose }: DateTimePickerProps) {
-    return <Button title="Close picker" onPress={() => onClose(pickerResult)} />;
+    return (
+      <Pressable role="button" aria-label="Close picker" onPress={() => onClose(pickerResult)} />
+    );
   }
   await renderWithProviders(
     <DateTimeField label="Meal time" value={TOKYO_LUNCH} onChange={onChange} />,
@@ -22,7 +24,7 @@ async function renderField(pickerResult: Date | null) {
 
 async function openAndClosePicker() {
   await userEvent.press(screen.getByRole('button', { name: /Meal time/ }));
-  await userEvent.press(screen.getByRole('button', { name: /Close picker/i }));
+  await userEvent.press(screen.getByRole('button', { name: 'Close picker' }));
 }
 
 test('shows the time in the zone of the entry', async () => {
