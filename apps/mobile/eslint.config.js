@@ -15,6 +15,11 @@ module.exports = defineConfig(
         'error',
         { fixStyle: 'inline-type-imports', disallowTypeAnnotations: false },
       ],
+      // Declaration merging, as in React Navigation's route types, needs an empty interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // tsc makes these checks without parsing every imported package a second time.
       'import/default': 'off',
