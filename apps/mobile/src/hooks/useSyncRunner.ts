@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { useCurrentUser } from '@/api/account';
 import { gutRecordResource } from '@/api/gutRecords';
 import { mealResource } from '@/api/meals';
+import { postKeys } from '@/api/postCache';
 import { createSyncTransport } from '@/api/syncTransport';
 import { usageQueryKey } from '@/api/usage';
 import { useServices } from '@/services';
@@ -25,7 +26,7 @@ function invalidateChangedQueries(queryClient: QueryClient, { type }: SyncOperat
   const queryKeys = {
     saveMeal: [mealResource.queryKey],
     reanalyzeMeal: [mealResource.queryKey, usageQueryKey],
-    deleteMeal: [mealResource.queryKey, gutRecordResource.queryKey],
+    deleteMeal: [mealResource.queryKey, gutRecordResource.queryKey, postKeys.all],
     saveGutRecord: [gutRecordResource.queryKey],
     relinkGutRecord: [gutRecordResource.queryKey],
     deleteGutRecord: [gutRecordResource.queryKey],

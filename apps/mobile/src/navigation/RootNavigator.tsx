@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { GutRecordScreen } from '@/screens/journal/GutRecordScreen';
+import { MealDetailScreen } from '@/screens/journal/MealDetailScreen';
 import { AnalyzingScreen } from '@/screens/meal/AnalyzingScreen';
 import { ReviewMealScreen } from '@/screens/meal/ReviewMealScreen';
 import { CodeEntryScreen } from '@/screens/sign-in/CodeEntryScreen';
@@ -45,6 +46,7 @@ export function RootNavigator() {
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="Analyzing" component={AnalyzingScreen} />
             <Stack.Screen name="ReviewMeal" component={ReviewMealScreen} />
+            <Stack.Screen name="MealDetail" component={MealDetailScreen} />
             <Stack.Screen name="GutRecord" component={GutRecordScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
           </>

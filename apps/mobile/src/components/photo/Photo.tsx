@@ -45,7 +45,8 @@ export function Photo({ style, accessibilityLabel = '', ...photo }: PhotoProps) 
   return (
     <Image
       source={source}
-      recyclingKey={source?.uri}
+      // Not the URI, so that a local photo stays visible while its server copy loads.
+      recyclingKey={photo.photoKey}
       cachePolicy="memory-disk"
       contentFit="cover"
       transition={FADE_DURATION_MS}

@@ -1,0 +1,112 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EntryPlaceholder } from '@/components/log/EntryPlaceholder';
+import { RejectionPanel } from '@/components/log/RejectionPanel';
+import { AnalysisButton } from '@/components/meal/AnalysisButton';
+import { NutritionCard } from '@/components/meal/NutritionCard';
+import { DeleteMealButton } from '@/components/mealDetail/DeleteMealButton';
+import { MealActions } from '@/components/mealDetail/MealActions';
+import { MealHero } from '@/components/mealDetail/MealHero';
+import { MealIngredients } from '@/components/mealDetail/MealIngredients';
+import { UpdateNutritionButton } from '@/components/mealDetail/UpdateNutritionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useEntryDeletion } from '@/hooks/useEntryDeletion';
+import { useJournalMeal } from '@/hooks/useJournalMeals';
+import { useStartMealDraft } from '@/hooks/useStartMealDraft';
+import { useToday } from '@/hooks/useToday';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
+import { formatEntryTime } from '@/utils/dateFormat';
+import { canAnalyzePhoto, getMealTitle, MEAL_TYPE_LABELS } from '@/utils/meals';
+
+export function MealDetailScreen({ route }: RootStackScreenProps<'MealDetail'>) {
+  const today = useToday();
+  const { editMeal, logMealAgain, analyzeMealPhoto } = useStartMealDraft();
+  const { meal: journalMeal, ...status } = useJournalMeal(route.params.mealId);
+  const { displayedEntry: meal, deleteEntry } = useEntryDeletion('deleteMeal', journalMeal);
+
+  if (!meal) {
+    return <EntryPlaceholder {...status} />;
+  }
+  const time = formatEntryTime(
+    { instant: meal.eatenAt, timezoneOffset: meal.timezoneOffset },
+    today,
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          trailing={
+            <>
+              <Button
+                label="Log again"
+                icon="repeat"
+                variant="secondary"
+                size="compact"
+                onPress={() => logMealAgain(meal)}
+                style={styles.logAgainButton}
+              />
+              <DeleteMealButton mealId={meal.id} onDelete={deleteEntry} />
+            </>
+          }
+        />
+      }
+      footer={
+        meal.rejectionCode === null ? (
+          <MealActions meal={meal} />
+        ) : (
+          <RejectionPanel
+            entryId={meal.id}
+            rejectionCode={meal.rejectionCode}
+            onEdit={() => editMeal(meal)}
+          />
+        )
+      }
+      offlineMessage="AI and posting need a connection."
+      onRefresh={status.refetch}
+      contentStyle={styles.content}
+    >
+      <MealHero meal={meal} />
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {getMealTitle(meal)}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="bodySmall" style={styles.time}>
+            {MEAL_TYPE_LABELS[meal.mealType]} · {time}
+          </AppText>
+          {meal.source === 'ai' && (
+            <Badge label={meal.editedAfterAi ? 'AI, edited' : 'AI estimate'} icon="sparks" />
+          )}
+          {meal.syncStatus === 'pending' && (
+            <Badge label="Waiting to sync" tone="warning" icon="sync" />
+          )}
+        </View>
+      </View>
+      {canAnalyzePhoto(meal) && (
+        <AnalysisButton label="Analyze photo" onPress={() => analyzeMealPhoto(meal)} />
+      )}
+      <NutritionCard
+        nutrition={meal.nutrition}
+        coverage={meal.nutritionCoverage}
+        isOutdated={meal.isNutritionOutdated}
+      >
+        {meal.isNutritionOutdated && <UpdateNutritionButton meal={meal} />}
+      </NutritionCard>
+      <MealIngredients meal={meal} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  logAgainButton: { flexShrink: 1 },
+  heading: { gap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  time: { flexGrow: 1, flexShrink: 1 },
+});
