@@ -1,10 +1,10 @@
 from drf_spectacular.utils import extend_schema
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from bellyleaf.accounts.authentication import get_request_user
-from bellyleaf.accounts.models import User
 from bellyleaf.common.pagination import CURSOR_PARAMETER, get_page
 from bellyleaf.common.serializers import validate_input
 from bellyleaf.notifications.selectors import (
@@ -21,10 +21,6 @@ from bellyleaf.notifications.serializers import (
 from bellyleaf.notifications.services import mark_notifications_read, update_notification_prefs
 
 
-def create_unread_count_response(user: User) -> Response:
-    return Response(UnreadCountSerializer({"unread_count": count_unread_notifications(user)}).data)
-
-
 class NotificationListView(APIView):
     @extend_schema(
         operation_id="listNotifications",
@@ -39,19 +35,20 @@ class NotificationListView(APIView):
 class UnreadCountView(APIView):
     @extend_schema(operation_id="getUnreadCount", responses=UnreadCountSerializer)
     def get(self, request: Request) -> Response:
-        return create_unread_count_response(get_request_user(request))
+        unread_count = count_unread_notifications(get_request_user(request))
+        return Response(UnreadCountSerializer({"unread_count": unread_count}).data)
 
 
 class MarkReadView(APIView):
     @extend_schema(
         operation_id="markNotificationsRead",
         request=MarkReadInputSerializer,
-        responses=UnreadCountSerializer,
+        responses={204: None},
     )
     def post(self, request: Request) -> Response:
         user = get_request_user(request)
         mark_notifications_read(user, **validate_input(MarkReadInputSerializer, request.data))
-        return create_unread_count_response(user)
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class NotificationPrefsView(APIView):

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bellyleaf.profiles import views
+
+urlpatterns = [
+    path("me/suggested-users", views.SuggestedUserListView.as_view()),
+    path("users", views.UserSearchView.as_view()),
+    path("users/<uuid:user_id>", views.UserProfileView.as_view()),
+    path("users/<uuid:user_id>/followers", views.FollowerListView.as_view()),
+    path("users/<uuid:user_id>/following", views.FollowingListView.as_view()),
+]
