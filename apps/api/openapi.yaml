@@ -475,6 +475,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /me/suggested-users:
+    get:
+      operationId: listSuggestedUsers
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileSummaryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me/usage:
     get:
       operationId: getUsage
@@ -845,12 +865,8 @@ paths:
       security:
       - tokenAuth: []
       responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/UnreadCount'
-          description: ''
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1138,6 +1154,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /users:
+    get:
+      operationId: searchUsers
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+          minLength: 1
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileSummaryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /users/{user_id}:
+    get:
+      operationId: getProfile
+      parameters:
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /users/{user_id}/block:
     put:
       operationId: blockUser
@@ -1222,6 +1293,70 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /users/{user_id}/followers:
+    get:
+      operationId: listFollowers
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileSummaryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /users/{user_id}/following:
+    get:
+      operationId: listFollowing
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileSummaryPage'
+          description: ''
         default:
           description: Error
           content:
@@ -2333,6 +2468,43 @@ components:
       required:
       - nextCursor
       - results
+    Profile:
+      type: object
+      description: The fields of a user that other users may see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        displayName:
+          type: string
+        avatarKey:
+          type: string
+          format: uuid
+          nullable: true
+        isFollowing:
+          type: boolean
+          description: The caller follows this user.
+        isFollower:
+          type: boolean
+          description: This user follows the caller.
+        postCount:
+          type: integer
+        followerCount:
+          type: integer
+        followingCount:
+          type: integer
+      required:
+      - avatarKey
+      - displayName
+      - followerCount
+      - followingCount
+      - handle
+      - id
+      - isFollower
+      - isFollowing
+      - postCount
     ProfileInput:
       type: object
       description: |-
@@ -2358,6 +2530,47 @@ components:
       - disclaimerAccepted
       - displayName
       - handle
+    ProfileSummary:
+      type: object
+      description: The fields of a user that other users may see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+        displayName:
+          type: string
+        avatarKey:
+          type: string
+          format: uuid
+          nullable: true
+        isFollowing:
+          type: boolean
+          description: The caller follows this user.
+      required:
+      - avatarKey
+      - displayName
+      - handle
+      - id
+      - isFollowing
+    ProfileSummaryPage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProfileSummary'
+      required:
+      - nextCursor
+      - results
     Quota:
       type: object
       description: |-
