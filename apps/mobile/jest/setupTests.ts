@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
 
+import { FakeWebSocket } from '@/testing/FakeWebSocket';
 import { mockServer } from '@/testing/mockServer';
 
 // FlashList measures itself in animation frames, for which a test cannot wait.
@@ -11,5 +12,9 @@ configure({ asyncUtilTimeout: 10_000 });
 failOnConsole({ silenceMessage: (message) => FLASH_LIST_ACT_WARNING.test(message) });
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+  Object.defineProperty(globalThis, 'WebSocket', { value: FakeWebSocket, configurable: true });
+});
 afterEach(() => mockServer.resetHandlers());
 afterAll(() => mockServer.close());

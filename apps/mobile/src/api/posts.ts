@@ -2,6 +2,7 @@ import {
   type InfiniteData,
   keepPreviousData,
   type QueryClient,
+  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -92,14 +93,28 @@ async function loadPost(queryClient: QueryClient, postId: string, signal: AbortS
   }
 }
 
+function getPostQueryOptions(postId: string) {
+  return queryOptions({
+    queryKey: postKeys.detail(postId),
+    queryFn: ({ client, signal }) => loadPost(client, postId, signal),
+    staleTime: 0,
+  });
+}
+
+/** Reloads a post, and with it the post's cards, even when no screen shows its detail. */
+export async function reloadCachedPost(queryClient: QueryClient, postId: string): Promise<void> {
+  const options = getPostQueryOptions(postId);
+  // A request that is in flight may predate the change.
+  await queryClient.cancelQueries({ queryKey: options.queryKey });
+  await queryClient.prefetchQuery(options);
+}
+
 /** `data` is null when the post is deleted or the user may not see it. */
 export function usePostQuery(postId: string) {
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: postKeys.detail(postId),
-    queryFn: ({ client, signal }) => loadPost(client, postId, signal),
+    ...getPostQueryOptions(postId),
     initialData: () => findListedPost(queryClient, postId),
-    staleTime: 0,
   });
 }
 

@@ -1,12 +1,14 @@
 import { useSessionRefresh } from '@/api/account';
 import { useEvidenceKeysQuery } from '@/api/evidence';
 import { useIngredientCatalog } from '@/api/ingredients';
+import { useEventSocket } from '@/hooks/useEventSocket';
 import { useSyncRunner } from '@/hooks/useSyncRunner';
 
 /** Runs the background work of an account that has finished setup, whichever screen is open. */
 export function SignedInEffects() {
   useSessionRefresh();
   useSyncRunner();
+  useEventSocket();
   // Loaded ahead of use, so that the first meal entered offline has suggestions.
   useIngredientCatalog();
   useEvidenceKeysQuery();

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Notification } from '@/api/generated';
+import { useInboxQuery } from '@/api/notifications';
+import { flattenPages } from '@/api/pagination';
+import { UserRowsSkeleton } from '@/components/people/UserRow';
+import { Badge } from '@/components/ui/Badge';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StateView } from '@/components/ui/StateView';
+import { useRecordSheet } from '@/hooks/useRecordSheet';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
+
+import { NotificationRow } from './NotificationRow';
+import { useMarkReadOnView, useNewNotificationIds } from './readState';
+
+export function NotificationsScreen({ navigation }: RootStackScreenProps<'Notifications'>) {
+  const query = useInboxQuery();
+  const { openRecordSheet } = useRecordSheet();
+  const notifications = query.data ? flattenPages(query.data) : [];
+  const newIds = useNewNotificationIds(notifications);
+  useMarkReadOnView(notifications);
+
+  const newCount = notifications.filter(({ id }) => newIds.has(id)).length;
+  const isCountPartial = query.hasNextPage && newCount === notifications.length;
+  const newCountBadge = newCount > 0 && (
+    <Badge label={`${newCount}${isCountPartial ? '+' : ''} new`} tone="accent" />
+  );
+
+  function openTarget({ type, refId }: Notification) {
+    if (type === 'reminder') openRecordSheet(refId);
+    else if (type === 'follow') navigation.navigate('UserProfile', { userId: refId });
+    else navigation.navigate('PostDetail', { postId: refId });
+  }
+
+  return (
+    <Screen
+      scrollable={false}
+      header={<ScreenHeader title="Notifications" trailing={newCountBadge} />}
+      offlineMessage="New activity shows up later."
+    >
+      <PagedList
+        query={query}
+        keyExtractor={(notification) => notification.id}
+        renderItem={({ item }) => (
+          <NotificationRow
+            notification={item}
+            isNew={newIds.has(item.id)}
+            onPress={() => openTarget(item)}
+          />
+        )}
+        contentContainerStyle={styles.list}
+        skeleton={
+          <View style={styles.skeleton}>
+            <UserRowsSkeleton />
+          </View>
+        }
+        emptyState={
+          <StateView
+            title="No notifications yet"
+            message="Comments, saves and new followers show up here."
+            action={{ label: 'Find people', onPress: () => navigation.navigate('Search') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding of a row completes the screen margin.
+  list: { paddingHorizontal: spacing.screen - spacing.md },
+  skeleton: { paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,87 @@
+import { StyleSheet } from 'react-native';
+
+import { useBlockedUsersQuery, useUnblockUser } from '@/api/blocks';
+import { getErrorMessage } from '@/api/errorMessages';
+import type { UserSummary } from '@/api/generated';
+import { UserRow, UserRowsSkeleton } from '@/components/people/UserRow';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StateView } from '@/components/ui/StateView';
+import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { spacing } from '@/theme';
+
+export function BlockedUsersScreen() {
+  const query = useBlockedUsersQuery();
+  const hasUsers = query.data?.pages.some((page) => page.results.length > 0);
+
+  return (
+    <Screen
+      scrollable={false}
+      header={<ScreenHeader title="Blocked users" />}
+      offlineMessage="Unblocking needs a connection."
+    >
+      <PagedList
+        query={query}
+        keyExtractor={(user) => user.id}
+        renderItem={({ item }) => <BlockedUserRow user={item} />}
+        ListHeaderComponent={
+          hasUsers ? (
+            <AppText variant="bodySmall" style={styles.description}>
+              {
+                "You can't see each other's profiles, posts or comments. Unblocking doesn't bring back follows."
+              }
+            </AppText>
+          ) : null
+        }
+        skeleton={<UserRowsSkeleton />}
+        emptyState={
+          <StateView
+            title="Nobody is blocked"
+            message="You can block someone from the menu on their profile."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function BlockedUserRow({ user }: { user: UserSummary }) {
+  const isOnline = useIsOnline();
+  const unblockUser = useUnblockUser();
+
+  async function handleUnblock() {
+    try {
+      await unblockUser.mutateAsync(user.id);
+      showSuccessToast(`Unblocked @${user.handle}`);
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <UserRow
+      // The server refuses the photos of a blocked user.
+      user={{ ...user, avatarKey: null }}
+      trailing={
+        <Button
+          label="Unblock"
+          aria-label={`Unblock ${user.displayName}`}
+          variant="secondary"
+          size="compact"
+          // FlashList can reuse this row for another user while the request is pending.
+          pending={unblockUser.isPending && unblockUser.variables === user.id}
+          disabled={!isOnline}
+          onPress={() => void handleUnblock()}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginBottom: spacing.sm },
+});

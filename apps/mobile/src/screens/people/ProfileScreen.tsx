@@ -1,0 +1,5 @@
+import { OwnProfile } from './OwnProfile';
+
+export function ProfileScreen() {
+  return <OwnProfile headerVariant="large" />;
+}

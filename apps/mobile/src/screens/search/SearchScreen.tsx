@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextField } from '@/components/ui/TextField';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { spacing } from '@/theme';
+
+import { PeopleResults } from './PeopleResults';
+import { PostResults } from './PostResults';
+
+const DEBOUNCE_DELAY_MS = 250;
+const MAX_SEARCH_LENGTH = 100;
+
+const SCOPE_OPTIONS = [
+  { value: 'people', label: 'People' },
+  { value: 'posts', label: 'Posts' },
+] as const;
+
+export function SearchScreen() {
+  const [scope, setScope] = useState<'people' | 'posts'>('people');
+  const [inputText, setInputText] = useState('');
+  const searchText = useDebouncedValue(inputText.trim(), DEBOUNCE_DELAY_MS);
+
+  const clearButton = inputText !== '' && (
+    <IconButton
+      icon="close"
+      label="Clear search"
+      variant="plain"
+      onPress={() => setInputText('')}
+    />
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      offlineMessage="Search needs a connection."
+      header={
+        <ScreenHeader>
+          <TextField
+            label="Search"
+            hideLabel
+            role="searchbox"
+            icon="search"
+            placeholder={scope === 'people' ? 'Name or handle' : 'Dish or ingredient'}
+            value={inputText}
+            onChangeText={setInputText}
+            maxLength={MAX_SEARCH_LENGTH}
+            trailing={clearButton}
+            autoFocus
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="search"
+          />
+        </ScreenHeader>
+      }
+    >
+      <SegmentedControl
+        label="Search for"
+        options={SCOPE_OPTIONS}
+        value={scope}
+        onChange={setScope}
+        style={styles.selector}
+      />
+      {scope === 'people' ? (
+        <PeopleResults text={searchText} />
+      ) : (
+        <PostResults text={searchText} onSelectExample={setInputText} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+});
