@@ -3,6 +3,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { RecordSheet } from '@/components/record/RecordSheet';
 import { useRecordSheet } from '@/hooks/useRecordSheet';
 import { LogScreen } from '@/screens/journal/LogScreen';
+import { ProfileScreen } from '@/screens/people/ProfileScreen';
 
 import { usePostLinkNavigation } from './postLinks';
 import { TabBar } from './TabBar';
@@ -31,6 +32,7 @@ export function MainTabs() {
         )}
       >
         <Tab.Screen name="Log" component={LogScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
       <RecordSheet />
     </>

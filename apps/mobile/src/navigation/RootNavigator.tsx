@@ -5,6 +5,12 @@ import { GutRecordScreen } from '@/screens/journal/GutRecordScreen';
 import { MealDetailScreen } from '@/screens/journal/MealDetailScreen';
 import { AnalyzingScreen } from '@/screens/meal/AnalyzingScreen';
 import { ReviewMealScreen } from '@/screens/meal/ReviewMealScreen';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { BlockedUsersScreen } from '@/screens/people/BlockedUsersScreen';
+import { EditProfileScreen } from '@/screens/people/EditProfileScreen';
+import { FollowListScreen } from '@/screens/people/FollowListScreen';
+import { UserProfileScreen } from '@/screens/people/UserProfileScreen';
+import { SearchScreen } from '@/screens/search/SearchScreen';
 import { CodeEntryScreen } from '@/screens/sign-in/CodeEntryScreen';
 import { ProfileSetupScreen } from '@/screens/sign-in/ProfileSetupScreen';
 import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
@@ -48,6 +54,12 @@ export function RootNavigator() {
             <Stack.Screen name="ReviewMeal" component={ReviewMealScreen} />
             <Stack.Screen name="MealDetail" component={MealDetailScreen} />
             <Stack.Screen name="GutRecord" component={GutRecordScreen} />
+            <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+            <Stack.Screen name="FollowList" component={FollowListScreen} />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Notifications" component={NotificationsScreen} />
+            <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
           </>
         )}
