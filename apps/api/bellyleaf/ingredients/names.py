@@ -11,6 +11,7 @@ NEUTRAL_WORD_PATTERN = re.compile(
     r"|chopped|crumbled|crushed|cubed|diced|grated|halved|julienned|mashed|melted|minced|quartered"
     r"|shaved|shredded|sliced|slivered|torn|drained|peeled|pitted|rinsed|shelled|trimmed"
     r"|boneless|seedless|skinless|coarsely|finely|freshly|lightly|roughly|thinly|garnish|of"
+    r"|beaten|sifted|smashed|softened|chilled|cold|lukewarm|warm|assorted|coarse|fine|sized"
     r"|half|halves|(chunk|crumble|cube|fill?et|floret|piece|slice|sprig|stalk|strip|wedge)s?"
 )
 
@@ -33,6 +34,9 @@ PHRASE_REPLACEMENTS = {
     "pan seared": "seared",
     "oven baked": "baked",
     "oven roasted": "roasted",
+    "free range": "",
+    "grass fed": "",
+    "low sodium": "",
 }
 
 # Each rule gives a singular and its plural one stem: berry and berries, cookie and cookies.

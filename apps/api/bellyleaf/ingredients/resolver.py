@@ -21,9 +21,15 @@ class Candidate:
 
 def resolve_food(name: str) -> Food | None:
     """Return the food that accounts for every word of `name`, or None."""
+    segments = SEGMENT_SEPARATOR_PATTERN.split(name)
     # "Rice, brown" and "rice (brown)" mean "brown rice".
-    inverted_name = " ".join(reversed(SEGMENT_SEPARATOR_PATTERN.split(name)))
-    return _find_food(inverted_name) or _find_food(name)
+    inverted_name = " ".join(reversed(segments))
+    return _find_food(inverted_name) or _find_food(name) or _find_food_by_synonyms(segments)
+
+
+def _find_food_by_synonyms(names: list[str]) -> Food | None:
+    foods = {_find_food(name) for name in names}
+    return foods.pop() if len(foods) == 1 else None
 
 
 def _find_food(name: str) -> Food | None:

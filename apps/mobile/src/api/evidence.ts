@@ -29,13 +29,17 @@ export function useCitationsQuery() {
 /** Sends one request per mount. The request can use quota, so it is never retried automatically. */
 export function useExplanationQuery(ingredientKey: string) {
   const queryClient = useQueryClient();
+
+  async function refreshUsage() {
+    // Invalidation alone reuses a first load that is still in flight, which has the earlier count.
+    await queryClient.cancelQueries({ queryKey: usageQueryKey });
+    await queryClient.invalidateQueries({ queryKey: usageQueryKey });
+  }
+
   return useQuery({
     queryKey: ['explanation', ingredientKey],
     // The request has no abort signal: the server charges it even if the sheet closes first.
-    queryFn: () =>
-      createExplanation({ ingredientKey }).finally(() => {
-        void queryClient.invalidateQueries({ queryKey: usageQueryKey });
-      }),
+    queryFn: () => createExplanation({ ingredientKey }).finally(() => void refreshUsage()),
     staleTime: Infinity,
     gcTime: 0,
     retry: false,

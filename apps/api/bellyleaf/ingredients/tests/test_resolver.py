@@ -40,6 +40,14 @@ def test_pepper_and_peppers_are_different_foods():
     assert keys == ["black-pepper", "bell-pepper"]
 
 
+def test_synonym_may_follow_in_parentheses():
+    assert resolve_food("chickpeas (garbanzo beans)").key == "chickpeas"
+
+
+def test_list_of_different_foods_is_unresolved():
+    assert resolve_food("carrot, celery") is None
+
+
 def test_alias_resolves_to_its_food():
     assert resolve_food("aubergine").key == "eggplant"
 
