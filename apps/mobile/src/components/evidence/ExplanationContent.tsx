@@ -1,85 +1,40 @@
-import { useCurrentUser } from '@/api/account';
 import { hasErrorCode } from '@/api/errors';
-import { useExplanationQuery, useHasEvidence } from '@/api/evidence';
-import { getRemainingCount, useUsageQuery } from '@/api/usage';
-import { AppText } from '@/components/ui/AppText';
-import { LimitNotice } from '@/components/ui/LimitNotice';
+import { useHasEvidence } from '@/api/evidence';
+import { useCatalogEstimateQuery } from '@/api/mealEstimates';
 import { LoadErrorView } from '@/components/ui/LoadErrorView';
-import { Notice } from '@/components/ui/Notice';
-import { StateView } from '@/components/ui/StateView';
 
-import { EvidenceDetails } from './EvidenceDetails';
-import { EvidenceMeter } from './EvidenceMeter';
 import { ExplanationHeader } from './ExplanationHeader';
 import { ExplanationSkeleton } from './ExplanationSkeleton';
+import { NoEvidenceView } from './NoEvidenceView';
+import { RequestedExplanation } from './RequestedExplanation';
 
 interface ExplanationContentProps {
   name: string;
-  ingredientKey: string | null;
+  knownKey: string | null;
   onUpgrade: () => void;
 }
 
-export function ExplanationContent({ name, ingredientKey, onUpgrade }: ExplanationContentProps) {
+export function ExplanationContent({ name, knownKey, onUpgrade }: ExplanationContentProps) {
+  // A name that was just typed, or saved offline, has no key until the server resolves it.
+  const { data, error, isPaused, refetch } = useCatalogEstimateQuery(
+    knownKey === null ? [{ name, amount: null, unit: 'g' }] : [],
+  );
+  const ingredientKey = knownKey ?? data?.ingredients[0]?.ingredientKey ?? null;
   const hasEvidence = useHasEvidence(ingredientKey);
 
-  if (ingredientKey === null || hasEvidence === false) {
-    return (
-      <>
-        <ExplanationHeader name={name} ingredientKey={ingredientKey} />
-        <NoEvidenceView />
-      </>
-    );
+  if (ingredientKey !== null && hasEvidence !== false) {
+    return <RequestedExplanation name={name} ingredientKey={ingredientKey} onUpgrade={onUpgrade} />;
   }
-  return <RequestedExplanation name={name} ingredientKey={ingredientKey} onUpgrade={onUpgrade} />;
-}
-
-function RequestedExplanation({
-  name,
-  ingredientKey,
-  onUpgrade,
-}: ExplanationContentProps & { ingredientKey: string }) {
-  const { plan } = useCurrentUser();
-  const { data: usage } = useUsageQuery();
-  const { data: explanation, error, isPaused, refetch } = useExplanationQuery(ingredientKey);
-
-  const isAtLimit = usage !== undefined && getRemainingCount(usage.explanations) === 0;
-  const limitNotice = <LimitNotice limitType="explanations" plan={plan} onUpgrade={onUpgrade} />;
 
   function renderBody() {
-    if (hasErrorCode(error, 'quota_exceeded')) return limitNotice;
-    if (error || isPaused) return <LoadErrorView onRetry={refetch} />;
-    if (!explanation) return <ExplanationSkeleton />;
-    if (!explanation.evidence) return <NoEvidenceView />;
-    return (
-      <>
-        <AppText>{explanation.text}</AppText>
-        {explanation.textSource === 'registry' && (
-          <Notice
-            tone="neutral"
-            message="No AI answer this time, so this is our research summary. It didn't count toward your limit."
-          />
-        )}
-        {isAtLimit && limitNotice}
-        <EvidenceDetails evidence={explanation.evidence} />
-      </>
-    );
+    if (knownKey || data || hasErrorCode(error, 'validation_error')) return <NoEvidenceView />;
+    return error || isPaused ? <LoadErrorView onRetry={refetch} /> : <ExplanationSkeleton />;
   }
 
   return (
     <>
-      <ExplanationHeader name={name} ingredientKey={ingredientKey}>
-        {explanation?.evidence && <EvidenceMeter level={explanation.evidence.evidenceLevel} />}
-      </ExplanationHeader>
+      <ExplanationHeader name={name} ingredientKey={ingredientKey} />
       {renderBody()}
     </>
-  );
-}
-
-function NoEvidenceView() {
-  return (
-    <StateView
-      title="No registered evidence yet"
-      message="We only explain foods with published studies in our library. This didn't count toward your limit."
-    />
   );
 }

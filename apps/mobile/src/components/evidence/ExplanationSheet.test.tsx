@@ -45,6 +45,14 @@ function mockExplanation(createResponse: () => Response) {
   mockServer.use(http.post(`${API_URL}/explanations`, createResponse));
 }
 
+function mockResolvedKey(ingredientKey: string | null) {
+  mockServer.use(
+    http.post(`${API_URL}/meals/nutrition`, () =>
+      HttpResponse.json({ ingredients: [{ ingredientKey }] }),
+    ),
+  );
+}
+
 function mockExhaustedQuota() {
   mockUsedCount(3);
   mockExplanation(() => HttpResponse.json({ code: 'quota_exceeded' }, { status: 429 }));
@@ -85,11 +93,21 @@ test('says when the text is the registry summary', async () => {
   expect(await screen.findByText(/this is our research summary/)).toBeOnTheScreen();
 });
 
-test('a name outside the catalog has no evidence, beside the quota and the disclaimer', async () => {
+test('a name without a key is resolved before it is explained', async () => {
+  mockResolvedKey('chickpeas');
+
   await renderWithProviders(<OpenSheet ingredientKey={null} />);
 
+  expect(await screen.findByText(EXPLANATION_TEXT)).toBeOnTheScreen();
+});
+
+test('a name outside the catalog has no evidence, beside the quota and the disclaimer', async () => {
+  mockResolvedKey(null);
+
+  await renderWithProviders(<OpenSheet ingredientKey={null} />);
+
+  expect(await screen.findByText('No registered evidence yet')).toBeOnTheScreen();
   expect(await screen.findByText('3/3 today')).toBeOnTheScreen();
-  expect(screen.getByText('No registered evidence yet')).toBeOnTheScreen();
   expect(screen.getByText(MEDICAL_DISCLAIMER)).toBeOnTheScreen();
 });
 

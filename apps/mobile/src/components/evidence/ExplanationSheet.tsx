@@ -36,7 +36,7 @@ export function ExplanationSheet({ ingredient, onClose }: ExplanationSheetProps)
       {ingredient && (
         <ExplanationContent
           name={ingredient.name}
-          ingredientKey={ingredient.ingredientKey}
+          knownKey={ingredient.ingredientKey}
           onUpgrade={openPaywall}
         />
       )}
