@@ -4,6 +4,8 @@ import path from 'node:path';
 const PORT_BASE = Number(process.env.E2E_PORT_BASE ?? 8100);
 const PORTS_PER_BACKEND = 3;
 const START_TIMEOUT_MS = 600_000;
+const TEMPORARY_DIRECTORY = path.join(tmpdir(), `bellyleaf-e2e-${PORT_BASE}`);
+const SEED_DIRECTORY = path.join(TEMPORARY_DIRECTORY, 'seed');
 
 export const WEB_URL = `http://127.0.0.1:${PORT_BASE}`;
 
@@ -25,18 +27,15 @@ function createBackendConfig(workerIndex: number) {
   const apiPort = getApiPort(workerIndex);
   const modelPort = apiPort + 1;
   const smtpPort = apiPort + 2;
-  const logPath = `test-results/backend-${workerIndex}.log`;
   return {
     name: `backend ${workerIndex}`,
-    command: [
-      'rm -rf "$DATA_DIRECTORY"',
-      'mkdir -p test-results',
-      `npm run --prefix ../.. dev:api > ${logPath} 2>&1 || tail -n 40 ${logPath} >&2`,
-    ].join('; '),
+    command: `sh apps/mobile/e2e/support/start-backend.sh ${workerIndex}`,
+    cwd: '../..',
     url: `${getApiUrl(workerIndex)}/health`,
     timeout: START_TIMEOUT_MS,
     env: {
-      DATA_DIRECTORY: path.join(tmpdir(), `bellyleaf-e2e-${apiPort}`),
+      SEED_DIRECTORY,
+      DATA_DIRECTORY: path.join(TEMPORARY_DIRECTORY, `worker-${workerIndex}`),
       RUNSERVER_ARGS: `127.0.0.1:${apiPort} --noreload`,
       FAKE_MODEL_PORT: String(modelPort),
       SMTP_SINK_PORT: String(smtpPort),
