@@ -50,6 +50,11 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['e2e/**'],
+    // Playwright requires a fixture's first parameter to be an object pattern.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
