@@ -19,6 +19,7 @@ export function UserList({ query, header, emptyState }: UserListProps) {
   return (
     <PagedList
       query={query}
+      keyboardDismissMode="on-drag"
       keyExtractor={(user) => user.id}
       renderItem={({ item: user }) => (
         <UserRow

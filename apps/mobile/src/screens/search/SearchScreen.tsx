@@ -5,8 +5,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StateView } from '@/components/ui/StateView';
 import { TextField } from '@/components/ui/TextField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
 
 import { PeopleResults } from './PeopleResults';
@@ -23,7 +25,23 @@ const SCOPE_OPTIONS = [
 export function SearchScreen() {
   const [scope, setScope] = useState<'people' | 'posts'>('people');
   const [inputText, setInputText] = useState('');
+  const isOnline = useIsOnline();
   const searchText = useDebouncedValue(inputText.trim(), DEBOUNCE_DELAY_MS);
+
+  function renderResults() {
+    // A paused query would keep showing the results of the previous text.
+    if (!isOnline && searchText !== '') {
+      return (
+        <StateView
+          mascot="error"
+          title="No connection"
+          message="Results will load as soon as you're back online."
+        />
+      );
+    }
+    if (scope === 'people') return <PeopleResults text={searchText} />;
+    return <PostResults text={searchText} onSelectExample={setInputText} />;
+  }
 
   const clearButton = inputText !== '' && (
     <IconButton
@@ -66,11 +84,7 @@ export function SearchScreen() {
         onChange={setScope}
         style={styles.selector}
       />
-      {scope === 'people' ? (
-        <PeopleResults text={searchText} />
-      ) : (
-        <PostResults text={searchText} onSelectExample={setInputText} />
-      )}
+      {renderResults()}
     </Screen>
   );
 }
