@@ -1,6 +1,7 @@
 """Word-prefix search over dish and ingredient names, ignoring case and accents."""
 
 from collections.abc import Iterable
+from typing import Any
 
 from django.db.models import QuerySet
 
@@ -21,7 +22,7 @@ def index_posts(posts: Iterable[Post]) -> None:
     )
 
 
-def search_posts(posts: QuerySet[Post], text: str) -> QuerySet[Post]:
+def search_posts(posts: QuerySet[Post, Any], text: str) -> QuerySet[Post, Any]:
     """Keep the posts in which every term of `text` starts a word.
 
     A frequent term fills a page after a short newest-first scan. A rare term would scan the whole

@@ -1,5 +1,6 @@
 """The visibility rules for posts, comments and reactions. Every read goes through this module."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -11,12 +12,12 @@ from bellyleaf.posts.models import Comment, ContentStatus, Post, Reaction, Visib
 from bellyleaf.relationships.selectors import get_blocked_user_ids, get_followed_user_ids
 
 
+@dataclass(frozen=True)
 class ViewerScope:
     """Builds the querysets of one viewer from a single read of that viewer's blocks."""
 
-    def __init__(self, viewer: User) -> None:
-        self.viewer = viewer
-        self._blocked_user_ids = get_blocked_user_ids(viewer)
+    viewer: User
+    blocked_user_ids: frozenset[UUID]
 
     def get_posts(self) -> QuerySet[Post]:
         is_in_audience = Q(visibility=Visibility.PUBLIC) | Q(
@@ -41,13 +42,17 @@ class ViewerScope:
     def _build_filter(self, user_field: str, condition: Q) -> Q:
         """Match the viewer's own rows, and active, unblocked users' rows that meet `condition`."""
         condition &= Q((f"{user_field}__hidden_at", None), (f"{user_field}__deleted_at", None))
-        if self._blocked_user_ids:
-            condition &= ~Q((f"{user_field}__in", self._blocked_user_ids))
+        if self.blocked_user_ids:
+            condition &= ~Q((f"{user_field}__in", self.blocked_user_ids))
         return Q((user_field, self.viewer.id)) | condition
 
 
+def get_viewer_scope(viewer: User) -> ViewerScope:
+    return ViewerScope(viewer, frozenset(get_blocked_user_ids(viewer)))
+
+
 def get_visible_posts(viewer: User) -> QuerySet[Post]:
-    return ViewerScope(viewer).get_posts()
+    return get_viewer_scope(viewer).get_posts()
 
 
 def get_visible_post(viewer: User, post_id: UUID) -> Post:
@@ -55,7 +60,7 @@ def get_visible_post(viewer: User, post_id: UUID) -> Post:
 
 
 def get_visible_comments(viewer: User) -> QuerySet[Comment]:
-    scope = ViewerScope(viewer)
+    scope = get_viewer_scope(viewer)
     return scope.get_comments().filter(scope.build_post_filter())
 
 

@@ -44,7 +44,7 @@ class PostCountsSerializer(CamelCaseSerializer):
     wants = serializers.IntegerField()
 
 
-# Declares the schema only: `rows.serialize_post_rows` builds the responses.
+# Declares the schema only: `rows.serialize_post_row` builds the responses.
 class PostSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     user_id = serializers.UUIDField()

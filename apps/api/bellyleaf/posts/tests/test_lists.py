@@ -81,3 +81,21 @@ def test_reaction_list_of_blocking_user_is_not_found(api_client, user, other_use
     response = api_client.get(f"/users/{other_user.id}/posts", {"reaction": "save"})
 
     assert response.status_code == 404
+
+
+def test_repeated_feed_request_applies_new_block(api_client, user):
+    post = PostFactory()
+    api_client.get("/feed")
+
+    Block.objects.create(blocker=post.author, blocked=user)
+
+    assert get_result_ids(api_client.get("/feed")) == []
+
+
+def test_repeated_feed_request_applies_new_follow(api_client, user):
+    post = PostFactory(visibility="followers")
+    api_client.get("/feed")
+
+    Follow.objects.create(follower=user, followee=post.author)
+
+    assert get_result_ids(api_client.get("/feed")) == get_ids(post)

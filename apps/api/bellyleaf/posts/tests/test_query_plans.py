@@ -2,23 +2,31 @@
 
 from uuid import uuid4
 
+import pytest
+
+from bellyleaf.posts.rows import get_post_rows
 from bellyleaf.posts.search import search_posts
-from bellyleaf.posts.selectors import get_visible_posts
+from bellyleaf.posts.selectors import get_viewer_scope, get_visible_posts
+
+
+@pytest.fixture
+def post_rows(user):
+    return get_post_rows(get_viewer_scope(user))
 
 
 def explain_page(queryset):
     return queryset.order_by("-created_at", "-id")[:21].explain()
 
 
-def test_feed_reads_posts_in_index_order(user):
-    plan = explain_page(get_visible_posts(user))
+def test_feed_reads_posts_in_index_order(post_rows):
+    plan = explain_page(post_rows)
 
     assert "USING INDEX post_feed_index" in plan
     assert "TEMP B-TREE" not in plan
 
 
-def test_profile_reads_posts_in_index_order(user, other_user):
-    plan = explain_page(get_visible_posts(user).filter(author=other_user))
+def test_profile_reads_posts_in_index_order(post_rows, other_user):
+    plan = explain_page(post_rows.filter(author=other_user))
 
     assert "USING INDEX post_author_index" in plan
     assert "TEMP B-TREE" not in plan
@@ -30,7 +38,7 @@ def test_photo_access_scans_no_table(user):
     assert "SCAN" not in plan
 
 
-def test_search_for_rare_term_scans_no_table(user):
-    plan = explain_page(search_posts(get_visible_posts(user), "kimchi"))
+def test_search_for_rare_term_scans_no_table(post_rows):
+    plan = explain_page(search_posts(post_rows, "kimchi"))
 
     assert "SCAN" not in plan
