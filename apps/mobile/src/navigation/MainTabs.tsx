@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 
 import { RecordSheet } from '@/components/record/RecordSheet';
 import { useRecordSheet } from '@/hooks/useRecordSheet';
+import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { LogScreen } from '@/screens/journal/LogScreen';
 import { ProfileScreen } from '@/screens/people/ProfileScreen';
 
@@ -31,6 +32,7 @@ export function MainTabs() {
           <TabBar {...props} onRecordPress={() => openRecordSheet(getSelectedDate(props.state))} />
         )}
       >
+        <Tab.Screen name="Feed" component={FeedScreen} />
         <Tab.Screen name="Log" component={LogScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>

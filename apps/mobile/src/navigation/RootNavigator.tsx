@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ComposePostScreen } from '@/screens/compose-post/ComposePostScreen';
 import { GutRecordScreen } from '@/screens/journal/GutRecordScreen';
 import { MealDetailScreen } from '@/screens/journal/MealDetailScreen';
 import { AnalyzingScreen } from '@/screens/meal/AnalyzingScreen';
@@ -10,6 +11,7 @@ import { BlockedUsersScreen } from '@/screens/people/BlockedUsersScreen';
 import { EditProfileScreen } from '@/screens/people/EditProfileScreen';
 import { FollowListScreen } from '@/screens/people/FollowListScreen';
 import { UserProfileScreen } from '@/screens/people/UserProfileScreen';
+import { PostDetailScreen } from '@/screens/post-detail/PostDetailScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import { CodeEntryScreen } from '@/screens/sign-in/CodeEntryScreen';
 import { ProfileSetupScreen } from '@/screens/sign-in/ProfileSetupScreen';
@@ -60,6 +62,8 @@ export function RootNavigator() {
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+            <Stack.Screen name="ComposePost" component={ComposePostScreen} />
+            <Stack.Screen name="PostDetail" component={PostDetailScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
           </>
         )}

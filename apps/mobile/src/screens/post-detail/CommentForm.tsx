@@ -1,0 +1,90 @@
+import { type Ref, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { useCreateComment } from '@/api/comments';
+import { getErrorMessage } from '@/api/errorMessages';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { triggerHaptic } from '@/components/ui/haptics';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { spacing } from '@/theme';
+import { countCharacters } from '@/utils/text';
+
+const MAX_COMMENT_LENGTH = 300;
+const CONTROL_HEIGHT = 52;
+
+interface CommentFormProps {
+  postId: string;
+  inputRef: Ref<TextInput>;
+  onSent: () => void;
+}
+
+export function CommentForm({ postId, inputRef, onSent }: CommentFormProps) {
+  const isOnline = useIsOnline();
+  const createComment = useCreateComment(postId);
+  const [body, setBody] = useState('');
+  const characterCount = countCharacters(body);
+  const isTooLong = characterCount > MAX_COMMENT_LENGTH;
+  const guard = useUnsavedChangesGuard(characterCount > 0);
+
+  function sendComment() {
+    createComment.mutate(body.trim(), {
+      onSuccess: () => {
+        // Text that was typed during the request stays in the field.
+        setBody((currentBody) => currentBody.replace(body, '').trimStart());
+        triggerHaptic('success');
+        onSent();
+      },
+      onError: () => triggerHaptic('error'),
+    });
+  }
+
+  function getFieldError() {
+    if (isTooLong) return `Use ${MAX_COMMENT_LENGTH} characters or fewer.`;
+    const hasSendFailed = createComment.isError && createComment.variables === body.trim();
+    return hasSendFailed ? getErrorMessage(createComment.error) : undefined;
+  }
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        ref={inputRef}
+        label="Add a comment"
+        hideLabel
+        placeholder={isOnline ? 'Add a comment' : 'Go online to comment'}
+        value={body}
+        onChangeText={setBody}
+        multiline
+        readOnly={!isOnline && body === ''}
+        maxCharacters={characterCount > 0 ? MAX_COMMENT_LENGTH : undefined}
+        error={getFieldError()}
+        containerStyle={styles.field}
+        style={styles.input}
+      />
+      <IconButton
+        icon="arrowUp"
+        label="Send comment"
+        variant="filled"
+        pending={createComment.isPending}
+        disabled={!isOnline || characterCount === 0 || isTooLong}
+        onPress={sendComment}
+        style={styles.sendButton}
+      />
+      <ConfirmSheet
+        {...guard.sheetProps}
+        title="Discard your comment?"
+        message="It hasn't been sent yet."
+        cancelLabel="Keep writing"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexDirection: 'row', gap: spacing.sm },
+  field: { flex: 1 },
+  input: { minHeight: CONTROL_HEIGHT - 2, maxHeight: 120 },
+  sendButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
+});

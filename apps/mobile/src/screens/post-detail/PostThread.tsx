@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { useCommentsQuery } from '@/api/comments';
+import type { Comment, Post } from '@/api/generated';
+import { flattenPages } from '@/api/pagination';
+import { PostHeader } from '@/components/post/PostHeader';
+import { PostMenu } from '@/components/post/PostMenu';
+import { useMenuTarget } from '@/components/post/useMenuTarget';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { usePostEvents } from '@/hooks/usePostEvents';
+import { spacing } from '@/theme';
+
+import { CommentForm } from './CommentForm';
+import { CommentsPlaceholder, EarlierCommentsButton } from './CommentListStatus';
+import { CommentMenu } from './CommentMenu';
+import { CommentRow } from './CommentRow';
+import { PostBody } from './PostBody';
+
+interface PostThreadProps {
+  post: Post;
+  refetchPost: () => Promise<unknown>;
+}
+
+export function PostThread({ post, refetchPost }: PostThreadProps) {
+  const navigation = useNavigation();
+  const commentsQuery = useCommentsQuery(post.id);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([refetchPost(), commentsQuery.refetch()]),
+  );
+  const postMenu = useMenuTarget<Post>();
+  const commentMenu = useMenuTarget<Comment>();
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const inputRef = useRef<TextInput>(null);
+  usePostEvents(post.id);
+
+  const comments = useMemo(
+    () => (commentsQuery.data ? flattenPages(commentsQuery.data).reverse() : []),
+    [commentsQuery.data],
+  );
+
+  function scrollToNewComment() {
+    // React Query renders the new row in a later task than the mutation's callback.
+    requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
+  }
+
+  return (
+    <Screen
+      scrollable={false}
+      offlineMessage="Comments and reactions need a connection."
+      header={
+        <ScreenHeader>
+          <PostHeader post={post} onMenuPress={postMenu.open} />
+        </ScreenHeader>
+      }
+      footer={<CommentForm postId={post.id} inputRef={inputRef} onSent={scrollToNewComment} />}
+    >
+      <FlashList
+        ref={listRef}
+        data={comments}
+        keyExtractor={(comment) => comment.id}
+        renderItem={({ item }) => <CommentRow comment={item} onMenuPress={commentMenu.open} />}
+        ListHeaderComponent={
+          <>
+            <PostBody post={post} onCommentPress={() => inputRef.current?.focus()} />
+            <EarlierCommentsButton query={commentsQuery} />
+          </>
+        }
+        ListEmptyComponent={<CommentsPlaceholder query={commentsQuery} />}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      <PostMenu {...postMenu.props} onRemoved={() => navigation.goBack()} />
+      <CommentMenu {...commentMenu.props} postId={post.id} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+});
