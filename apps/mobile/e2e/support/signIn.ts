@@ -4,11 +4,11 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ApiClient } from './apiClient';
 
-export function createHandle(): string {
+function createHandle(): string {
   return `sam_${randomUUID().slice(0, 6)}`;
 }
 
-export function createEmail(): string {
+function createEmail(): string {
   return `${createHandle()}@example.com`;
 }
 

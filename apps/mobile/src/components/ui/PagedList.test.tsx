@@ -13,14 +13,17 @@ function DishList({ fetchPage }: { fetchPage: () => Promise<Page<string>> }) {
   return (
     <PagedList
       query={query}
+      // A negative threshold stops FlashList from reporting the end, so that each test fires it.
+      onEndReachedThreshold={-2}
       renderItem={({ item }) => <Text>{item}</Text>}
-      ListHeaderComponent={<Text>{query.status}</Text>}
+      ListHeaderComponent={<Text>{`${query.status}, ${query.fetchStatus}`}</Text>}
       skeleton={<Text>Skeleton</Text>}
       emptyState={<Text>No dishes</Text>}
     />
   );
 }
 
+const firstPage = { results: ['Shakshouka'], nextCursor: 'cursor' };
 const lastPage = { results: ['Miso soup'], nextCursor: null };
 
 test('the skeleton is shown while the first page loads', async () => {
@@ -53,7 +56,6 @@ test('a failed first page can be retried', async () => {
 });
 
 test('reaching the end loads the next page', async () => {
-  const firstPage = { results: ['Shakshouka'], nextCursor: 'cursor' };
   const fetchPage = jest.fn().mockResolvedValueOnce(firstPage).mockResolvedValue(lastPage);
   await renderWithProviders(<DishList fetchPage={fetchPage} />);
 
@@ -68,7 +70,23 @@ test('a failed refetch keeps the rows', async () => {
   await screen.findByText('Miso soup');
 
   await act(() => queryClient.refetchQueries());
-  await screen.findByText('error');
+  await screen.findByText('error, idle');
 
   expect(screen.getByText('Miso soup')).toBeOnTheScreen();
+});
+
+test('reaching the end during a refetch loads the next page afterwards', async () => {
+  const fetchPage = jest.fn().mockResolvedValueOnce(firstPage);
+  const { queryClient } = await renderWithProviders(<DishList fetchPage={fetchPage} />);
+  const row = await screen.findByText('Shakshouka');
+  let finishRefetch = () => {};
+  const refetchedPage = new Promise((resolve) => (finishRefetch = () => resolve(firstPage)));
+  fetchPage.mockReturnValueOnce(refetchedPage).mockResolvedValue(lastPage);
+  act(() => void queryClient.refetchQueries());
+  await screen.findByText('success, fetching');
+
+  fireEvent(row, 'endReached');
+  finishRefetch();
+
+  expect(await screen.findByText('Miso soup')).toBeOnTheScreen();
 });

@@ -104,7 +104,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   windowObserver: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   indicator: { width: 40, height: 4, marginTop: 10, backgroundColor: colors.borderStrong },
-  content: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -113,5 +113,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: spacing.sm,
   },
   title: { flexShrink: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
 }));

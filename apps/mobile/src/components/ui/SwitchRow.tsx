@@ -58,7 +58,7 @@ export function SwitchRow({
         icon={icon}
         trailing={
           <View style={[styles.track, value && styles.activeTrack]}>
-            <Animated.View style={[styles.thumb, thumbStyle]} />
+            <Animated.View style={[styles.thumb, value && styles.activeThumb, thumbStyle]} />
           </View>
         }
       />
@@ -81,4 +81,5 @@ const useStyles = createStyleHook(({ colors, shadows, isDark }) => ({
     backgroundColor: isDark ? colors.textPrimary : colors.surface,
     ...shadows.control,
   },
+  activeThumb: { backgroundColor: colors.surface },
 }));

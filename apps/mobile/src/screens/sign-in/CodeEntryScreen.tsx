@@ -87,8 +87,8 @@ export function CodeEntryScreen({ route }: RootStackScreenProps<'CodeEntry'>) {
           Check your email
         </AppText>
         <AppText>
-          We sent a {CODE_LENGTH}-digit code, good for 10 minutes, to{' '}
-          <AppText variant="bodyStrong">{email}</AppText>
+          Enter the {CODE_LENGTH}-digit code we sent to{' '}
+          <AppText variant="bodyStrong">{email}</AppText> within the next 10 minutes.
         </AppText>
       </View>
       <View style={styles.section}>
