@@ -7,7 +7,8 @@ from django.db.models import Exists, OuterRef, QuerySet
 from bellyleaf.accounts.models import User, UserSearchWord
 from bellyleaf.common.text import get_prefix_range, split_search_terms, split_words
 
-MAX_MATCH_COUNT = 50
+MAX_MATCH_COUNT = 30
+MAX_COUNTED_WORDS = 500
 
 
 def index_users(users: Sequence[User]) -> None:
@@ -22,16 +23,22 @@ def search_users(users: QuerySet[User], text: str) -> list[User]:
     The order equals that of the word index, so the scan ends after `MAX_MATCH_COUNT` matches. It
     puts an exact handle first, then exact words, then longer words.
     """
-    terms = sorted(split_search_terms(text), key=len)
+    terms = split_search_terms(text)
     if not terms:
         return []
+    if len(terms) > 1:
+        terms.sort(key=lambda term: _get_matching_words(term)[:MAX_COUNTED_WORDS].count())
 
-    users = users.filter(search_words__word__range=get_prefix_range(terms.pop()))
-    for term in terms:
-        words = UserSearchWord.objects.filter(word__range=get_prefix_range(term))
-        users = users.filter(Exists(words.filter(user=OuterRef("id"))))
+    rarest_term, *other_terms = terms
+    users = users.filter(search_words__word__range=get_prefix_range(rarest_term))
+    for term in other_terms:
+        users = users.filter(Exists(_get_matching_words(term).filter(user=OuterRef("id"))))
     matches = users.order_by("search_words__word", "-search_words__is_handle")[:MAX_MATCH_COUNT]
     return list(dict.fromkeys(matches))
+
+
+def _get_matching_words(term: str) -> QuerySet[UserSearchWord]:
+    return UserSearchWord.objects.filter(word__range=get_prefix_range(term))
 
 
 def _build_words(user: User) -> list[UserSearchWord]:

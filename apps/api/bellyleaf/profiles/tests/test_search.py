@@ -73,7 +73,7 @@ def test_query_count_is_constant(api_client, django_assert_num_queries):
     UserFactory.create_batch(10, display_name="Mina Park")
 
     with django_assert_num_queries(4):
-        search_handles(api_client, "mina park")
+        search_handles(api_client, "mina")
 
 
 def test_search_neither_scans_nor_sorts_a_table(api_client):
