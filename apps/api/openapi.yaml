@@ -1975,8 +1975,6 @@ components:
           type: string
           format: uuid
           nullable: true
-        source:
-          $ref: '#/components/schemas/Source'
         aiStatus:
           $ref: '#/components/schemas/AiStatus'
         editedAfterAi:
@@ -1991,6 +1989,8 @@ components:
         createdAt:
           type: string
           format: date-time
+        source:
+          $ref: '#/components/schemas/Source'
       required:
       - aiStatus
       - analysisId

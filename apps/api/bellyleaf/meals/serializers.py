@@ -121,12 +121,15 @@ class MealSerializer(NutritionEstimateSerializer):
     local_date = serializers.DateField()
     photo_key = serializers.UUIDField(source="photo_id", allow_null=True)
     analysis_id = serializers.UUIDField(allow_null=True)
-    source = serializers.ChoiceField(MealSource.choices)
     ai_status = serializers.ChoiceField(AiStatus.choices)
     edited_after_ai = serializers.BooleanField()
     is_nutrition_outdated = serializers.BooleanField()
     plants = serializers.SerializerMethodField()
     created_at = serializers.DateTimeField()
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        # As a class attribute, `source` would conflict with the type of `Field.source`.
+        return super().get_fields() | {"source": serializers.ChoiceField(MealSource.choices)}
 
     def get_plants(self, meal: MealLog) -> list[str]:
         return get_distinct_plants(row.ingredient_key for row in meal.ingredients.all())

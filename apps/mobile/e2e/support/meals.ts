@@ -1,0 +1,36 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { Usage } from '../../src/api/generated';
+import type { Account } from './accounts';
+import { pickPhoto } from './photos';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getNameField(page: Page, rowNumber: number): Locator {
+  return page.getByRole('textbox', { name: `Name of ingredient ${rowNumber}`, exact: true });
+}
+
+export function getAmountField(page: Page, rowNumber: number): Locator {
+  return page.getByRole('textbox', { name: /^Amount of/ }).nth(rowNumber - 1);
+}
+
+export async function takeMealPhoto(page: Page, jpeg?: Buffer): Promise<void> {
+  await getButton(page, 'Record').click();
+  await pickPhoto(getButton(page, 'Camera'), jpeg);
+}
+
+export async function reviewMealPhoto(page: Page, jpeg?: Buffer): Promise<void> {
+  await takeMealPhoto(page, jpeg);
+  await expect(page.getByText('AI estimate', { exact: true })).toBeVisible();
+}
+
+export async function startManualEntry(page: Page): Promise<void> {
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Manual entry').click();
+}
+
+export async function getUsedAnalysisCount(account: Account): Promise<number> {
+  return (await account.api.get<Usage>('/me/usage')).analyses.usedCount;
+}

@@ -1,0 +1,99 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+
+import { getDraft } from '@/state/mealDrafts/mealDraftStore';
+import { API_URL, mockServer } from '@/testing';
+import { createAnalysis, createEmptyDraft, renderDraftScreen } from '@/testing/mealDraftFixtures';
+
+import { AnalyzingScreen } from './AnalyzingScreen';
+
+const draft = createEmptyDraft({ localPhoto: 'meal.jpg', routeName: 'Analyzing' });
+const mealId = draft.baseMeal.id;
+const handleUpload = jest.fn();
+const handleAnalysis = jest.fn();
+
+function failNextAnalysis(code: string) {
+  handleAnalysis.mockReturnValueOnce(HttpResponse.json({ code }, { status: 400 }));
+}
+
+/** Makes the next analysis wait, and returns the function that completes it. */
+function deferNextAnalysis(): () => void {
+  let completeAnalysis = () => {};
+  handleAnalysis.mockReturnValueOnce(
+    new Promise((resolve) => {
+      completeAnalysis = () => resolve(HttpResponse.json(createAnalysis()));
+    }),
+  );
+  return completeAnalysis;
+}
+
+beforeEach(() => {
+  handleUpload.mockReset().mockImplementation(() => HttpResponse.json({ photoKey: 'key-1' }));
+  handleAnalysis.mockReset().mockImplementation(() => HttpResponse.json(createAnalysis()));
+  mockServer.use(
+    http.post(`${API_URL}/media`, handleUpload),
+    http.post(`${API_URL}/meals/analyze`, handleAnalysis),
+  );
+});
+
+test('a successful analysis opens Review meal with the estimate', async () => {
+  const { getCurrentRoute } = await renderDraftScreen(AnalyzingScreen, draft);
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('ReviewMeal'));
+
+  expect(getDraft(mealId)?.values.dishName).toBe('Chickpea curry');
+});
+
+test.each([
+  ['model_timeout', 'That took too long'],
+  ['model_unreachable', "The AI isn't available"],
+  ['model_refused', 'The AI declined this photo'],
+  ['model_reply_malformed', "That didn't add up"],
+  ['no_food', 'No food found'],
+  ['quota_exceeded', 'No analyses left today'],
+])('the failure %s has its own text', async (code, expectedText) => {
+  failNextAnalysis(code);
+
+  await renderDraftScreen(AnalyzingScreen, draft);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['model_timeout', 1],
+  ['photo_not_found', 2],
+])('with Retry after %s, the upload count is %i', async (code, expectedCount) => {
+  failNextAnalysis(code);
+  const { getCurrentRoute } = await renderDraftScreen(AnalyzingScreen, draft);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('ReviewMeal'));
+  expect(handleUpload).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('Manual entry after a failed upload keeps the photo', async () => {
+  handleUpload.mockReturnValue(HttpResponse.error());
+  const { getCurrentRoute } = await renderDraftScreen(AnalyzingScreen, draft);
+  await screen.findByText('Analysis failed');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Manual entry' }));
+
+  expect(getCurrentRoute()?.name).toBe('ReviewMeal');
+  expect(getDraft(mealId)?.localPhoto).toBe('meal.jpg');
+});
+
+test.each(['Close', 'Manual entry'])(
+  'a result that arrives after %s is stored and changes no field',
+  async (buttonName) => {
+    const completeAnalysis = deferNextAnalysis();
+    await renderDraftScreen(AnalyzingScreen, draft);
+    await waitFor(() => expect(handleAnalysis).toHaveBeenCalled());
+    await userEvent.press(screen.getByRole('button', { name: buttonName }));
+
+    completeAnalysis();
+
+    await waitFor(() => expect(getDraft(mealId)?.analysis).toEqual(createAnalysis()));
+    expect(getDraft(mealId)).toMatchObject({ values: draft.values, hasUnsavedChanges: true });
+  },
+);

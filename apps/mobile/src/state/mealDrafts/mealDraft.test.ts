@@ -1,0 +1,71 @@
+import dayjs from 'dayjs';
+
+import {
+  createAiIngredient,
+  createAiMeal,
+  createAnalysis,
+  createEmptyDraft,
+} from '@/testing/mealDraftFixtures';
+import { createMeal } from '@/testing/mealFixtures';
+import { toLocalDate } from '@/utils/dates';
+
+import { applyAnalysis, createDraft, getNewMealTime } from './mealDraft';
+
+function getPastInstant(dayCount: number): string {
+  return dayjs().subtract(dayCount, 'day').toISOString();
+}
+
+describe('getNewMealTime', () => {
+  test('takes a capture time of the past week', () => {
+    const capturedAt = getPastInstant(6);
+
+    expect(getNewMealTime(undefined, capturedAt).instant).toBe(capturedAt);
+  });
+
+  test.each([8, -1])('ignores a capture time %i days ago', (dayCount) => {
+    const time = getNewMealTime(undefined, getPastInstant(dayCount));
+
+    expect(dayjs().diff(time.instant, 'minute')).toBe(0);
+  });
+
+  test('prefers the selected day to a capture time on another day', () => {
+    const selectedDate = toLocalDate(getPastInstant(3));
+
+    const time = getNewMealTime(selectedDate, getPastInstant(1));
+
+    expect(toLocalDate(time.instant, time.timezoneOffset)).toBe(selectedDate);
+  });
+});
+
+describe('applyAnalysis', () => {
+  test('fills an empty draft', () => {
+    const { values } = applyAnalysis(createEmptyDraft(), createAnalysis());
+
+    expect(values).toMatchObject({
+      dishName: 'Chickpea curry',
+      ingredients: [{ name: 'Chickpeas' }, { name: 'Spinach' }],
+    });
+  });
+
+  test('keeps the name and the rows that the user entered', () => {
+    const draft = createDraft(createMeal({ dishName: 'Picnic' }));
+
+    const { values } = applyAnalysis(draft, createAnalysis());
+
+    expect(values).toMatchObject({
+      dishName: 'Picnic',
+      ingredients: [{ name: 'Chickpeas', amount: '150' }, { name: 'Spinach' }],
+    });
+  });
+
+  test('replaces the estimate of an earlier photo', () => {
+    const analysis = createAnalysis({
+      dishName: 'Soup',
+      ingredients: [createAiIngredient('Leek')],
+    });
+
+    const { values } = applyAnalysis(createDraft(createAiMeal()), analysis);
+
+    expect(values).toMatchObject({ dishName: 'Soup', ingredients: [{ name: 'Leek' }] });
+  });
+});
