@@ -4,12 +4,12 @@ import failOnConsole from 'jest-fail-on-console';
 import { FakeWebSocket } from '@/testing/FakeWebSocket';
 import { mockServer } from '@/testing/mockServer';
 
-// FlashList measures itself in animation frames, for which a test cannot wait.
-const FLASH_LIST_ACT_WARNING =
-  /An update to \S*(FlashList|RecyclerView|ViewHolder)\S* inside a test/;
+// Virtualized lists update in animation frames and timers, for which a test cannot wait.
+const LIST_ACT_WARNING =
+  /An update to \S*(FlashList|RecyclerView|ViewHolder|VirtualizedList)\S* inside a test/;
 
 configure({ asyncUtilTimeout: 10_000 });
-failOnConsole({ silenceMessage: (message) => FLASH_LIST_ACT_WARNING.test(message) });
+failOnConsole({ silenceMessage: (message) => LIST_ACT_WARNING.test(message) });
 
 beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
 beforeEach(() => {

@@ -15,11 +15,11 @@ import { hasErrorCode } from './errors';
 import type { Page } from './pagination';
 
 /** The read routes of one kind of journal entry. */
-export type JournalResource<Entry> = {
+export interface JournalResource<Entry> {
   queryKey: string[];
   listEntries(params: DateRange & { cursor?: string }, signal: AbortSignal): Promise<Page<Entry>>;
   getEntry(entryId: string, signal: AbortSignal): Promise<Entry>;
-};
+}
 
 /** Adds to a response the queue's sequence from before the request. */
 export async function fetchSnapshot<Body>(fetchBody: () => Promise<Body>) {

@@ -10,10 +10,11 @@ export const mealResource: JournalResource<Meal> = {
   getEntry: (mealId, signal) => getMeal(mealId, { signal }),
 };
 
-export function useLatestMealsQuery() {
+export function useLatestMealsQuery({ enabled }: { enabled: boolean }) {
   return useQuery({
     queryKey: [...mealResource.queryKey, 'latest'],
     queryFn: ({ signal }) => fetchSnapshot(() => listMeals({}, { signal })),
+    enabled,
     meta: { persistence: 'priority' },
   });
 }

@@ -1,10 +1,11 @@
 import { mealResource, useLatestMealsQuery } from '@/api/meals';
-import { EMPTY_SNAPSHOT, overlayMeals } from '@/state/syncQueue/overlay';
+import { overlayMeals } from '@/state/syncQueue/overlay';
 import { enqueueOperation, useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
 import type { MealSave } from '@/state/syncQueue/types';
-import type { DateRange } from '@/utils/calendar';
+import { type DateRange, getMonthRange } from '@/utils/calendar';
 
 import { useJournalEntries, useJournalEntry } from './useJournalEntries';
+import { useToday } from './useToday';
 
 export function useJournalMeals(range: DateRange) {
   const { entries, ...status } = useJournalEntries(mealResource, overlayMeals, range);
@@ -16,11 +17,19 @@ export function useJournalMeal(mealId: string) {
   return { meal: entry, ...status };
 }
 
-/** Returns whether the account has a meal on any date, or undefined while that is loading. */
+/** Returns false only when the account is known to have no meal, and undefined while loading. */
 export function useHasMeals(): boolean | undefined {
-  const { data: snapshot = EMPTY_SNAPSHOT, isLoading } = useLatestMealsQuery();
-  const hasMeals = useSyncQueueStore((state) => overlayMeals(snapshot, state).length > 0);
-  return isLoading && !hasMeals ? undefined : hasMeals;
+  const hasMealsThisMonth = useJournalMeals(getMonthRange(useToday())).meals.length > 0;
+  const { data: snapshot, isLoading } = useLatestMealsQuery({ enabled: !hasMealsThisMonth });
+  const queueState = useSyncQueueStore();
+
+  if (hasMealsThisMonth) {
+    return true;
+  }
+  if (isLoading) {
+    return undefined;
+  }
+  return !snapshot || overlayMeals(snapshot, queueState).length > 0;
 }
 
 function enqueueMealSave(save: MealSave): Promise<void> {

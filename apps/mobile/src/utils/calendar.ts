@@ -7,7 +7,10 @@ export const DAYS_PER_WEEK = 7;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Inclusive YYYY-MM-DD dates. */
-export type DateRange = { startDate: string; endDate: string };
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
 
 export function addMonths(date: string, monthCount: number): string {
   return dayjs(date).add(monthCount, 'month').format(DATE_FORMAT);

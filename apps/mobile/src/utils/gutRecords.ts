@@ -9,13 +9,13 @@ export const COMFORT_OPTIONS = [
 ];
 
 export const STOOL_FORM_OPTIONS = [
-  { value: 1, label: 'Type 1 · Hard pellets' },
-  { value: 2, label: 'Type 2 · Firm and lumpy' },
-  { value: 3, label: 'Type 3 · Firm with cracks' },
-  { value: 4, label: 'Type 4 · Smooth and soft' },
-  { value: 5, label: 'Type 5 · Soft pieces' },
-  { value: 6, label: 'Type 6 · Mushy' },
-  { value: 7, label: 'Type 7 · Watery' },
+  { value: 1, label: 'Hard pellets' },
+  { value: 2, label: 'Firm and lumpy' },
+  { value: 3, label: 'Firm with cracks' },
+  { value: 4, label: 'Smooth and soft' },
+  { value: 5, label: 'Soft pieces' },
+  { value: 6, label: 'Mushy' },
+  { value: 7, label: 'Watery' },
 ];
 
 export const BLOATING_OPTIONS = [
@@ -25,7 +25,10 @@ export const BLOATING_OPTIONS = [
   { value: 3, label: 'Strong' },
 ];
 
-export type ScaleOption = { value: number; label: string };
+export interface ScaleOption {
+  value: number;
+  label: string;
+}
 
 export function getOptionLabel(options: ScaleOption[], value: number): string {
   return options.find((option) => option.value === value)?.label ?? String(value);

@@ -13,6 +13,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useSheet } from '@/components/ui/useSheet';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -59,7 +60,7 @@ export function GutRecordForm(props: GutRecordFormProps) {
     try {
       await enqueueOperation({ type: 'saveGutRecord', entryId: recordId, request });
     } catch {
-      showErrorToast("We couldn't store this on your phone. Free up some space and try again.");
+      showErrorToast("We couldn't save this record. Free up some storage and try again.");
       return;
     }
     showSuccessToast('Gut record saved');
@@ -96,14 +97,18 @@ export function GutRecordForm(props: GutRecordFormProps) {
         <GutScales control={control} />
       </View>
       <LinkedMealsField control={control} />
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="Add a note"
-        maxCharacters={MAX_NOTE_LENGTH}
-        multiline
-      />
+      <View style={styles.note}>
+        <SectionLabel>Note</SectionLabel>
+        <FormTextField
+          control={control}
+          name="note"
+          label="Note"
+          hideLabel
+          placeholder="Add a note"
+          maxCharacters={MAX_NOTE_LENGTH}
+          multiline
+        />
+      </View>
       {onDelete && (
         <Button
           label="Delete record"
@@ -132,4 +137,5 @@ export function GutRecordForm(props: GutRecordFormProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  note: { gap: spacing.sm, marginTop: spacing.xs },
 });

@@ -75,7 +75,7 @@ function StoolFormScale({ control }: ScaleProps) {
           return (
             <ScaleTile
               key={value}
-              label={label}
+              label={`Type ${value}, ${label}`}
               isSelected={value === scale.value}
               onPress={() => scale.toggleValue(value)}
               style={isSingleRow ? styles.stoolTile : styles.wrappedStoolTile}

@@ -50,7 +50,11 @@ const SHAPES: Record<number, ReactElement> = {
   ),
 };
 
-type StoolDrawingProps = { stoolForm: number; size: number; color: ColorName };
+interface StoolDrawingProps {
+  stoolForm: number;
+  size: number;
+  color: ColorName;
+}
 
 export function StoolDrawing({ stoolForm, size, color }: StoolDrawingProps) {
   const { colors } = useTheme();

@@ -6,7 +6,7 @@ import { triggerHaptic } from '@/components/ui/haptics';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { createStyleHook, radius } from '@/theme';
 
-const CIRCLE_SIZE = 40;
+const CIRCLE_SIZE = 38;
 const MARK_SIZE = 5;
 
 interface CalendarDayProps {
@@ -59,7 +59,7 @@ export function CalendarDay(props: CalendarDayProps) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  day: { flex: 1, alignItems: 'center', gap: 4, paddingVertical: 2 },
+  day: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 2 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

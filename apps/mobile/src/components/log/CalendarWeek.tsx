@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { type DateRange, getWeekDates, isInRange } from '@/utils/calendar';
+import { MIN_TOUCH_TARGET } from '@/theme';
+import { type DateRange, DAYS_PER_WEEK, getWeekDates, isInRange } from '@/utils/calendar';
 
 import { CalendarDay } from './CalendarDay';
 
@@ -65,7 +66,11 @@ export function WeekdayLabels({ weekStart }: { weekStart: string }) {
 }
 
 const styles = StyleSheet.create({
-  // This padding leaves seven columns of 44 pt at a width of 320 pt.
-  row: { flexDirection: 'row', paddingHorizontal: 6 },
+  row: {
+    width: '92%',
+    minWidth: DAYS_PER_WEEK * MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignSelf: 'center',
+  },
   column: { flex: 1 },
 });

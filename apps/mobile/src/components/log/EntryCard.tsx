@@ -19,16 +19,20 @@ interface EntryCardProps {
   image: ReactNode;
   caption: string;
   title: string;
-  summary: string;
+  /** Short phrases. Lines break only between them. */
+  details: string[];
+  note?: string | null;
   isPrivate?: boolean;
   onPress: () => void;
   onEdit: () => void;
 }
 
 export function EntryCard(props: EntryCardProps) {
-  const { entry, image, caption, title, summary, isPrivate = false, onPress, onEdit } = props;
+  const { entry, image, caption, title, details, note, isPrivate, onPress, onEdit } = props;
   const isPending = entry.syncStatus === 'pending';
-  const label = [title, caption, summary, isPending && PENDING_LABEL].filter(Boolean).join(', ');
+  const label = [title, caption, ...details, note, isPending && PENDING_LABEL]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Card style={styles.card}>
@@ -48,11 +52,18 @@ export function EntryCard(props: EntryCardProps) {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
-          {summary !== '' && (
+          <View style={styles.details}>
+            {details.map((detail, index) => (
+              <AppText key={detail} variant="bodySmall">
+                {index < details.length - 1 ? `${detail} ·` : detail}
+              </AppText>
+            ))}
+          </View>
+          {note ? (
             <AppText variant="bodySmall" numberOfLines={2}>
-              {summary}
+              {note}
             </AppText>
-          )}
+          ) : null}
         </View>
         {isPending ? (
           <Icon name="sync" size={20} color="warning" />
@@ -73,5 +84,6 @@ const styles = StyleSheet.create({
   image: { width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: radius.tile, overflow: 'hidden' },
   text: { flex: 1, gap: 1, paddingLeft: spacing.sm },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   captionText: { flexShrink: 1 },
 });

@@ -40,7 +40,8 @@ export function GutRecordCard({ record, caption }: { record: JournalGutRecord; c
       }
       caption={caption}
       title={title}
-      summary={[...otherValues, record.note].filter(Boolean).join(' · ')}
+      details={otherValues}
+      note={record.note}
       isPrivate
       onPress={openRecord}
       onEdit={openRecord}

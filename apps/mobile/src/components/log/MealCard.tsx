@@ -10,17 +10,17 @@ import { formatRange } from '@/utils/nutrition';
 
 import { EntryCard } from './EntryCard';
 
-function summarizeNutrition({ nutrition, isNutritionOutdated }: JournalMeal): string {
+function describeNutrition({ nutrition, isNutritionOutdated }: JournalMeal): string[] {
   if (!nutrition) {
-    return 'No nutrition estimate';
+    return ['No nutrition estimate'];
   }
-  return [
-    formatRange(nutrition.kcal, 'kcal'),
-    nutrition.fiber && `${formatRange(nutrition.fiber, 'g')} fiber`,
-    isNutritionOutdated && 'may be outdated',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const phrases = [formatRange(nutrition.kcal, 'kcal')];
+  if (isNutritionOutdated) {
+    phrases.push('may be outdated');
+  } else if (nutrition.fiber) {
+    phrases.push(`${formatRange(nutrition.fiber, 'g')} fiber`);
+  }
+  return phrases;
 }
 
 export function MealCard({ meal }: { meal: JournalMeal }) {
@@ -41,7 +41,7 @@ export function MealCard({ meal }: { meal: JournalMeal }) {
       }
       caption={`${MEAL_TYPE_LABELS[meal.mealType]} · ${formatTime(meal.eatenAt, meal.timezoneOffset)}`}
       title={getMealTitle(meal)}
-      summary={summarizeNutrition(meal)}
+      details={describeNutrition(meal)}
       onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
       onEdit={() => editMeal(meal)}
     />

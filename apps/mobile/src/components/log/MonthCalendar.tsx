@@ -34,9 +34,11 @@ export function MonthCalendar(calendar: CalendarProps) {
         />
       </View>
       <WeekdayLabels weekStart={getWeekStart(selectedDate, firstWeekday)} />
-      {getMonthWeekStarts(selectedDate, firstWeekday).map((weekStart) => (
-        <CalendarWeek key={weekStart} weekStart={weekStart} visibleRange={month} {...calendar} />
-      ))}
+      <View style={styles.weeks}>
+        {getMonthWeekStarts(selectedDate, firstWeekday).map((weekStart) => (
+          <CalendarWeek key={weekStart} weekStart={weekStart} visibleRange={month} {...calendar} />
+        ))}
+      </View>
     </EnterAnimation>
   );
 }
@@ -49,4 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.xs,
   },
+  weeks: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

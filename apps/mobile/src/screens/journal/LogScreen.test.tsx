@@ -12,6 +12,11 @@ import { mockJournalApi } from '@/testing/mockJournalApi';
 
 import { LogScreen } from './LogScreen';
 
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual('expo-localization');
+  return { ...localization, useCalendars: () => [{ firstWeekday: localization.Weekday.MONDAY }] };
+});
+
 const LUNCH = createMeal({
   dishName: 'Lentil soup',
   eatenAt: '2027-01-09T12:00:00Z',
@@ -51,8 +56,8 @@ describe('a day', () => {
     expect(await screen.findByRole('button', { name: 'Record your first meal' })).toBeOnTheScreen();
   });
 
-  test('does not speak of a first meal when another day has one', async () => {
-    mockJournalApi({ meals: [LUNCH] });
+  test('does not speak of a first meal when another month has one', async () => {
+    mockJournalApi({ meals: [{ ...LUNCH, localDate: '2026-06-01' }] });
 
     await renderLog('2027-01-05');
 
@@ -95,6 +100,15 @@ describe('a day', () => {
 });
 
 describe('the calendar', () => {
+  test("starts the week on the region's first weekday", async () => {
+    await renderLog();
+    await screen.findByText('Nothing here yet');
+
+    const [firstDay] = screen.getAllByRole('button', { name: /day, January/ });
+
+    expect(firstDay).toHaveAccessibleName('Monday, January 4');
+  });
+
   test('selects the same weekday after a swipe to the previous week', async () => {
     const { getCurrentRoute } = await renderLog();
     await screen.findByText('Nothing here yet');
@@ -153,6 +167,14 @@ describe('an unsynced entry', () => {
 
     test('shows the reason', () => {
       expect(screen.getByText(/We couldn't read that photo/)).toBeOnTheScreen();
+    });
+
+    test('can be reached from another day', async () => {
+      await pressButton('Tuesday, January 5');
+
+      await pressButton("Review an entry that didn't sync");
+
+      expect(screen.getByText('Lentil soup')).toBeOnTheScreen();
     });
 
     test('can be discarded', async () => {

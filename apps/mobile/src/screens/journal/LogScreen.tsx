@@ -5,6 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { DayContent } from '@/components/log/DayContent';
 import { LogHeader } from '@/components/log/LogHeader';
 import { MonthCalendar } from '@/components/log/MonthCalendar';
+import { RejectedEntryLink } from '@/components/log/RejectedEntryLink';
 import { WeekStrip } from '@/components/log/WeekStrip';
 import { Screen } from '@/components/ui/Screen';
 import { useFirstWeekday } from '@/hooks/useFirstWeekday';
@@ -87,6 +88,7 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
     >
       {isCalendarOpen && <MonthCalendar {...calendarProps} />}
       <View style={styles.day}>
+        <RejectedEntryLink selectedDate={selectedDate} onSelectDate={selectDate} />
         <DayContent date={selectedDate} isToday={selectedDate === today} />
       </View>
     </Screen>
@@ -94,6 +96,6 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.xs },
-  day: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  header: { paddingBottom: spacing.sm },
+  day: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
 });

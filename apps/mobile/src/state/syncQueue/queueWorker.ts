@@ -3,11 +3,11 @@ import type { QueueItem } from './types';
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-type QueueWorkerOptions = {
+interface QueueWorkerOptions {
   getReadyItems(): QueueItem[];
   /** Rejects when `item` must be retried later. */
   sendItem(item: QueueItem): Promise<void>;
-};
+}
 
 /** Sends items one at a time. A failed item is skipped, then retried with exponential backoff. */
 export function createQueueWorker({ getReadyItems, sendItem }: QueueWorkerOptions) {

@@ -5,7 +5,10 @@ import fc from 'fast-check';
 import type { GutRecord } from '@/api/generated';
 import { type JournalCache, SyncQueueHarness } from '@/testing/SyncQueueHarness';
 
-type ExpectedMeal = { dishName: string; photo: string | null };
+interface ExpectedMeal {
+  dishName: string;
+  photo: string | null;
+}
 type ExpectedGutRecord = Pick<GutRecord, 'note' | 'mealIds'>;
 
 const TOO_LONG_DISH_NAME = 'x'.repeat(101);
@@ -101,7 +104,11 @@ class Simulation {
 }
 
 /** `value` is unique in its sequence. The ids name an existing entry, or a new one if none exists. */
-type StepInput = { value: string; mealId: string; recordId: string };
+interface StepInput {
+  value: string;
+  mealId: string;
+  recordId: string;
+}
 
 const STEPS = {
   createMeal: (simulation, { value }) => simulation.saveMeal(value, value),

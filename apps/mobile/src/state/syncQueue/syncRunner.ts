@@ -13,21 +13,21 @@ import { sendOperation } from './sendOperation';
 import { getChangesAfterError, shouldRetryReanalysis } from './syncErrors';
 import type { QueueItem, QueueState, SyncOperation, SyncTransport } from './types';
 
-type SyncRunnerOptions = {
+interface SyncRunnerOptions {
   store: StoreApi<QueueState>;
   transport: SyncTransport;
   /** Called when no operation refers to the file at `photoPath` any more. */
   onPhotoReleased(photoPath: string): void;
   /** Called when the server has given its final answer to `operation`. */
   onOperationSettled(operation: SyncOperation): void;
-};
+}
 
-export type SyncRunner = {
+export interface SyncRunner {
   /** Attempts every write without waiting for its backoff, and resolves after the attempts. */
   flush(): Promise<void>;
   /** After this call the runner starts no request and ignores the responses still in flight. */
   stop(): void;
-};
+}
 
 function isReanalysis(item: QueueItem): boolean {
   return item.operation.type === 'reanalyzeMeal';

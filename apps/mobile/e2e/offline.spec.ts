@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { expect, goOffline, goOnline, pickPhoto, restartApp, test } from './support';
+import { createMeal, listGutRecords, listMeals, openLog } from './support/journal';
+
+async function saveGutRecord(page: Page, linkedMealName?: string) {
+  await page.getByRole('button', { name: 'How does your gut feel?' }).click();
+  await page.getByRole('radio', { name: 'Good' }).click();
+  if (linkedMealName) {
+    await page.getByRole('checkbox', { name: linkedMealName }).click();
+  }
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: 'Feeling good, Private' }).waitFor();
+}
+
+function getUnsyncedEntries(page: Page) {
+  return page.getByRole('button', { name: 'Waiting to sync' });
+}
+
+test('a photo meal and a linked gut record saved offline reach the server once after a restart', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await openApp(account);
+  await openLog(page);
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await page.getByRole('button', { name: 'Manual entry' }).click();
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await pickPhoto(page.getByRole('button', { name: 'Camera' }));
+  await page.getByRole('button', { name: 'Change photo' }).waitFor();
+  await page.getByLabel('Dish name').fill('Lentil soup');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await saveGutRecord(page, 'Lentil soup');
+
+  await restartApp(page);
+  await openLog(page);
+  await expect(getUnsyncedEntries(page)).toHaveCount(2);
+  await goOnline(page);
+
+  await expect(getUnsyncedEntries(page)).toHaveCount(0);
+  const meals = await listMeals(account);
+  expect(meals).toMatchObject([{ dishName: 'Lentil soup', photoKey: expect.any(String) }]);
+  expect(await listGutRecords(account)).toMatchObject([{ mealIds: [meals[0]?.id] }]);
+});
+
+test('a cold start without a network shows the cached Log and the banner', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await createMeal(account, { dishName: 'Cached curry' });
+  await openApp(account);
+  await openLog(page);
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((value) => value.includes('Cached curry')),
+  );
+
+  await goOffline(page);
+  await restartApp(page);
+  await openLog(page);
+
+  await expect(page.getByRole('button', { name: 'Cached curry' })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: "You're offline" })).toBeVisible();
+});
+
+test('a lost response makes one record', async ({ page, account, openApp, apiUrl }) => {
+  await page.route(
+    `${apiUrl}/gut-records/*`,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await openApp(account);
+  await openLog(page);
+
+  await saveGutRecord(page);
+
+  await expect(getUnsyncedEntries(page)).toHaveCount(0);
+  expect(await listGutRecords(account)).toHaveLength(1);
+});
+
+test('a record saved while the server is unreachable is sent when it returns', async ({
+  page,
+  account,
+  openApp,
+  apiUrl,
+}) => {
+  await page.route(`${apiUrl}/**`, (route) => route.abort());
+  await openApp(account);
+  await openLog(page);
+  await saveGutRecord(page);
+
+  await page.unroute(`${apiUrl}/**`);
+
+  await expect.poll(() => listGutRecords(account)).toHaveLength(1);
+});
