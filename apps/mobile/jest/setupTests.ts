@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import failOnConsole from 'jest-fail-on-console';
+import { Animated } from 'react-native';
 
 import { FakeWebSocket } from '@/testing/FakeWebSocket';
 import { mockServer } from '@/testing/mockServer';
@@ -18,3 +19,10 @@ beforeEach(() => {
 });
 afterEach(() => mockServer.resetHandlers());
 afterAll(() => mockServer.close());
+
+// On Android a toast's spring runs in JavaScript animation frames, which continue after a test ends.
+beforeEach(() => {
+  jest
+    .spyOn(Animated, 'spring')
+    .mockReturnValue({ start: jest.fn(), stop: jest.fn(), reset: jest.fn() });
+});
