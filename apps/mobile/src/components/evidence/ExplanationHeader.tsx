@@ -23,7 +23,7 @@ export function ExplanationHeader({ name, ingredientKey, children }: Explanation
         <FoodIcon name={food?.icon} size={44} />
       </View>
       <View style={styles.texts}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
         {children}
@@ -36,4 +36,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   iconTile: { padding: 10, borderRadius: radius.input, backgroundColor: colors.brandTint },
   texts: { flex: 1, gap: 2 },
+  // Keeps the name clear of the sheet's close button.
+  name: { marginRight: spacing.xxl },
 }));

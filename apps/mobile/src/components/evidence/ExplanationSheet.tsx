@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useUsageQuery } from '@/api/usage';
 import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
 import { QuotaBadge } from '@/components/ui/QuotaBadge';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeferredAction } from '@/components/ui/useDeferredAction';
@@ -40,6 +41,16 @@ export function ExplanationSheet({ ingredient, onClose }: ExplanationSheetProps)
           onUpgrade={openPaywall}
         />
       )}
+      {/* A long explanation fills the window and leaves no backdrop to press. */}
+      <View style={styles.closeButton}>
+        <IconButton
+          icon="close"
+          label="Close explanation"
+          variant="plain"
+          color="textSecondary"
+          onPress={onClose}
+        />
+      </View>
     </Sheet>
   );
 }
@@ -58,12 +69,12 @@ function ExplanationFooter() {
 }
 
 const styles = StyleSheet.create({
+  closeButton: { position: 'absolute', top: spacing.xs, right: spacing.md },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.sm,
   },
   disclaimer: { flexGrow: 1, flexBasis: 150 },
 });
