@@ -72,14 +72,16 @@ def _match_estimates(
     rows: Sequence[IngredientRow], estimates: Sequence[EstimatedIngredient]
 ) -> list[EstimatedIngredient | None]:
     """Pair by name, because a model may reorder, add or omit rows despite the prompt."""
-    estimates_by_name: dict[str, list[EstimatedIngredient]] = {}
-    for estimate in estimates:
-        estimates_by_name.setdefault(normalize_text(estimate.name), []).append(estimate)
-
-    matches = []
+    unused_estimates = list(estimates)
+    matches: list[EstimatedIngredient | None] = []
     for row in rows:
-        candidates = estimates_by_name.get(row.normalized_name)
-        matches.append(candidates.pop(0) if candidates else None)
+        names = [normalize_text(estimate.name) for estimate in unused_estimates]
+        is_named = row.normalized_name in names
+        matches.append(unused_estimates.pop(names.index(row.normalized_name)) if is_named else None)
+
+    # Equal counts mean that the model reworded or translated the remaining names.
+    if len(estimates) == len(rows):
+        return [match or unused_estimates.pop(0) for match in matches]
     return matches
 
 
