@@ -46,9 +46,7 @@ async function analyzeDraft(mealId: string, photoFiles: PhotoFileService, userId
 
   try {
     const analysis = await analyzePhoto({ photoKey }, { userId });
-    updateDraftOfPhoto(draft, ({ baseMeal }) =>
-      baseMeal.analysisId === analysis.analysisId ? {} : { analysis, hasUnsavedChanges: true },
-    );
+    updateDraftOfPhoto(draft, () => ({ analysis, hasUnsavedChanges: true }));
   } catch (error) {
     // The server deletes photos that stay unused. Without a key, a retry uploads the file again.
     if (hasErrorCode(error, 'photo_not_found') && draft.localPhoto !== null) {

@@ -12,6 +12,8 @@ import { formatCoverage, formatRange } from '@/utils/nutrition';
 
 import { NutrientTile } from './NutrientTile';
 
+export const OUTDATED_MESSAGE = 'This estimate may be outdated';
+
 // `scaleMax` is about a day's intake, so that the bars of two meals are comparable.
 const NUTRIENT_TILES = [
   { name: 'fiber', label: 'Fiber', color: 'chartFiber', scaleMax: 30 },
@@ -75,7 +77,7 @@ export function NutritionCard({
         </View>
       )}
       {coverageText ? <AppText variant="bodySmall">{coverageText}</AppText> : null}
-      {isOutdated && <Notice icon="warning" message="This estimate may be outdated" />}
+      {isOutdated && <Notice icon="warning" message={OUTDATED_MESSAGE} />}
       {children}
     </Card>
   );

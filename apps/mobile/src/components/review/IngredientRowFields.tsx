@@ -67,14 +67,8 @@ export function IngredientRowFields({
       onUnitPress={unitSheet.open}
     />
   );
-  const removeButton = (
-    <IconButton
-      icon="close"
-      label={`Remove ${rowLabel}`}
-      variant="plain"
-      color="textSecondary"
-      onPress={onRemove}
-    />
+  const explanationButton = ingredient.name !== '' && (
+    <ExplanationButton ingredient={ingredient} onPress={() => onExplain(ingredient)} />
   );
 
   return (
@@ -82,30 +76,41 @@ export function IngredientRowFields({
       <View style={styles.row}>
         <IngredientTile ingredient={ingredient} />
         <View style={styles.texts}>
-          <InlineTextInput
-            ref={nameRef}
-            variant="bodyStrong"
-            aria-label={`Name of ingredient ${index + 1}`}
-            placeholder="Ingredient"
-            value={name.value}
-            onChangeText={name.onChange}
-            onFocus={() => onActiveRowChange(index)}
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus(`ingredients.${index}.amount`)}
-            style={styles.nameInput}
-          />
-          {!isSingleLine && <View style={styles.stackedAmount}>{amountField}</View>}
-          {ingredient.name !== '' && (
-            <View style={styles.explanationButton}>
-              <ExplanationButton ingredient={ingredient} onPress={() => onExplain(ingredient)} />
-            </View>
+          <View style={styles.nameField}>
+            <InlineTextInput
+              ref={nameRef}
+              variant="bodyStrong"
+              aria-label={`Name of ingredient ${index + 1}`}
+              placeholder="Ingredient"
+              value={name.value}
+              onChangeText={name.onChange}
+              onFocus={() => onActiveRowChange(index)}
+              autoCorrect={false}
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => setFocus(`ingredients.${index}.amount`)}
+              style={styles.nameInput}
+            />
+          </View>
+          {isSingleLine && explanationButton && (
+            <View style={styles.underName}>{explanationButton}</View>
           )}
         </View>
         {isSingleLine && amountField}
-        {removeButton}
+        <IconButton
+          icon="close"
+          label={`Remove ${rowLabel}`}
+          variant="plain"
+          color="textSecondary"
+          onPress={onRemove}
+        />
       </View>
+      {!isSingleLine && (
+        <View style={styles.secondLine}>
+          <View style={styles.secondLineStart}>{explanationButton}</View>
+          {amountField}
+        </View>
+      )}
       <NameCounter name={name.value} />
       {nameError?.message && <FieldError message={nameError.message} />}
       <AmountMessage
@@ -120,11 +125,13 @@ export function IngredientRowFields({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: spacing.xs },
-  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  container: { paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   texts: { flex: 1, paddingLeft: 10, paddingRight: 2 },
   nameInput: { paddingTop: 11, paddingBottom: 11 },
-  stackedAmount: { alignSelf: 'flex-start', marginBottom: spacing.md },
-  // The margins take back the padding that gives the name and the button their touch targets.
-  explanationButton: { zIndex: -1, marginTop: -spacing.lg - 2, marginBottom: -6 },
+  // The touch targets of the name and the button under it overlap, with the name on top.
+  nameField: { zIndex: 1 },
+  underName: { marginTop: -20, marginBottom: -6 },
+  secondLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  secondLineStart: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import { hasPhoto } from '@/utils/meals';
 
 import { PhotoButton } from './PhotoButton';
 
-const PHOTO_HEIGHT_RATIO = 0.3;
+const PHOTO_HEIGHT_RATIO = 0.28;
 
 /** The back and photo buttons, over the meal's photo where it has one. */
 export function ReviewHeader({ meal, localPhoto }: { meal: Meal; localPhoto: string | null }) {
@@ -23,7 +23,12 @@ export function ReviewHeader({ meal, localPhoto }: { meal: Meal; localPhoto: str
   const showsPhoto = hasPhoto({ ...meal, localPhoto });
 
   return (
-    <View style={{ paddingTop: topInset, minHeight: showsPhoto ? photoHeight : undefined }}>
+    <View
+      style={[
+        { paddingTop: topInset },
+        showsPhoto && { minHeight: photoHeight, marginBottom: -spacing.md },
+      ]}
+    >
       {showsPhoto && (
         <>
           <Photo
@@ -55,7 +60,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: spacing.lg - radius.photo,
+    bottom: 0,
     height: radius.photo,
     borderTopLeftRadius: radius.photo,
     borderTopRightRadius: radius.photo,

@@ -90,7 +90,7 @@ function DraftForm({ draft }: { draft: MealDraft }) {
       edgeToEdge
       padded={false}
       footer={footer}
-      offlineMessage="You can save, but not post or use AI."
+      offlineMessage="AI and posting need a connection."
     >
       <ReviewHeader meal={meal} localPhoto={draft.localPhoto} />
       <View style={styles.content}>
