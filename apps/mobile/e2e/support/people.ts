@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+
+import type { Account } from './accounts';
+
+export function followAccount(follower: Account, followee: Account): Promise<void> {
+  return follower.api.put(`/users/${followee.user.id}/follow`);
+}
+
+export async function searchFor(page: Page, text: string): Promise<void> {
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill(text);
+}
+
+/** Starts on the Feed. */
+export async function openProfile(page: Page, { user }: Account): Promise<void> {
+  await searchFor(page, `@${user.handle}`);
+  await page.getByRole('link', { name: `${user.displayName}, @${user.handle}` }).click();
+}
+
+export async function goBack(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+}
