@@ -404,6 +404,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/export:
+    get:
+      operationId: exportAccount
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountExport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me/notification-prefs:
     get:
       operationId: getNotificationPrefs
@@ -1407,6 +1449,74 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AccountDeletionInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        handle:
+          type: string
+          maxLength: 20
+      required:
+      - handle
+    AccountExport:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        formatVersion:
+          type: integer
+        exportedAt:
+          type: string
+          format: date-time
+        profile:
+          $ref: '#/components/schemas/CurrentUser'
+        preferences:
+          $ref: '#/components/schemas/NotificationPrefs'
+        meals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meal'
+        gutRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/GutRecord'
+        posts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedPost'
+        comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedComment'
+        reactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedReaction'
+        follows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedFollow'
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportedBlock'
+      required:
+      - blocks
+      - comments
+      - exportedAt
+      - follows
+      - formatVersion
+      - gutRecords
+      - meals
+      - posts
+      - preferences
+      - profile
+      - reactions
     AiStatus:
       enum:
       - none
@@ -1750,6 +1860,144 @@ components:
           maxLength: 100
       required:
       - ingredientKey
+    ExportedBlock:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        blocked:
+          $ref: '#/components/schemas/ExportedUser'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - blocked
+      - createdAt
+    ExportedComment:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        postId:
+          type: string
+          format: uuid
+        body:
+          type: string
+        status:
+          $ref: '#/components/schemas/ContentStatus'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - createdAt
+      - id
+      - postId
+      - status
+    ExportedFollow:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        follower:
+          $ref: '#/components/schemas/ExportedUser'
+        followee:
+          $ref: '#/components/schemas/ExportedUser'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - followee
+      - follower
+    ExportedPost:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        mealId:
+          type: string
+          format: uuid
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        dishName:
+          type: string
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostIngredient'
+        caption:
+          type: string
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        aiAssisted:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/ContentStatus'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - aiAssisted
+      - caption
+      - createdAt
+      - dishName
+      - id
+      - ingredients
+      - mealId
+      - photoKey
+      - status
+      - visibility
+    ExportedReaction:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        postId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ReactionKind'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - kind
+      - postId
+    ExportedUser:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        handle:
+          type: string
+      required:
+      - handle
+      - id
     Food:
       type: object
       description: 'Omits nutrients: the phone stores the whole list, and only the
@@ -2585,6 +2833,11 @@ components:
       required:
       - dailyLimit
       - usedCount
+    ReactionKind:
+      enum:
+      - save
+      - want
+      type: string
     Role:
       enum:
       - member

@@ -5,6 +5,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 django_stubs_ext.monkeypatch()
 
@@ -113,7 +114,18 @@ else:
     CELERY_BROKER_URL = f"sqla+sqlite:///{DATA_DIRECTORY / 'broker.sqlite3'}"
 
 CELERY_BEAT_SCHEDULE_FILENAME = str(DATA_DIRECTORY / "beat-schedule")
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "send-due-reminders": {
+        "task": "bellyleaf.notifications.tasks.send_due_reminders",
+        "schedule": crontab(minute="*"),
+        # The next run sends the same reminders, so a backlog is discarded.
+        "options": {"expires": 60},
+    },
+    "run-daily-cleanup": {
+        "task": "bellyleaf.account_data.tasks.run_daily_cleanup",
+        "schedule": crontab(hour=3, minute=30),
+    },
+}
 
 # External services
 
@@ -139,6 +151,7 @@ THROTTLE_RATES: dict[str, str | None] = {
     "reactions": "1000/hour",
     "follows": "300/hour",
     "content_reports": "60/hour",
+    "exports": "30/hour",
 }
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["bellyleaf.accounts.authentication.BearerAuthentication"],
@@ -166,6 +179,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "ContentStatus": "bellyleaf.posts.models.ContentStatus",
         "NotificationType": "bellyleaf.notifications.models.NotificationType",
+        "ReactionKind": "bellyleaf.posts.models.ReactionKind",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bellyleaf.account_data import views
+
+urlpatterns = [
+    path("me/deletion", views.AccountDeletionView.as_view()),
+    path("me/export", views.AccountExportView.as_view()),
+]

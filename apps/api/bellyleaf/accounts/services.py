@@ -11,9 +11,9 @@ from bellyleaf.photo_storage.selectors import get_owned_photo
 
 def update_profile(user: User, *, handle: str, display_name: str, avatar_key: UUID | None) -> None:
     """Replace the profile of `user`. The first call completes setup."""
-    avatar = get_owned_photo(user, avatar_key) if avatar_key else None
     try:
         with transaction.atomic():
+            avatar = get_owned_photo(user, avatar_key) if avatar_key else None
             User.objects.filter(id=user.id, deleted_at=None).update(
                 handle=handle,
                 display_name=display_name,

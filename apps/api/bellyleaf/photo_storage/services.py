@@ -3,8 +3,10 @@ from uuid import UUID
 
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
+from django.db import transaction
 from django.db.models import QuerySet
 
+from bellyleaf.photo_storage.errors import PhotoNotFoundError
 from bellyleaf.photo_storage.images import render_photo_sizes
 from bellyleaf.photo_storage.models import Photo, PhotoSize
 
@@ -17,11 +19,23 @@ def store_photo(owner_id: UUID, file: IO[bytes]) -> Photo:
     photo = Photo.objects.create(owner_id=owner_id)
     for size, content in content_by_size.items():
         default_storage.save(photo.get_file_name(size), ContentFile(content))
+    with transaction.atomic():
+        # The purge of the owner can delete the row before the files exist.
+        if not Photo.objects.filter(id=photo.id).exists():
+            _delete_files(photo)
+            raise PhotoNotFoundError
     return photo
 
 
 def delete_photos(photos: QuerySet[Photo]) -> None:
-    for photo in photos:
-        for size in PhotoSize:
-            default_storage.delete(photo.get_file_name(size))
-        photo.delete()
+    """Delete each photo that still matches `photos` once the write lock is held."""
+    for photo_id in photos.values_list("id", flat=True):
+        with transaction.atomic():
+            if photo := photos.filter(id=photo_id).first():
+                _delete_files(photo)
+                photo.delete()
+
+
+def _delete_files(photo: Photo) -> None:
+    for size in PhotoSize:
+        default_storage.delete(photo.get_file_name(size))
