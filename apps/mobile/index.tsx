@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { setApiUrl } from '@/api/client';
 import { App } from '@/App';
+import { nativePush } from '@/services/nativePush';
 import { nativeServices } from '@/services/nativeServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -10,4 +11,6 @@ if (!apiUrl) {
 }
 setApiUrl(apiUrl);
 
-registerRootComponent(() => <App services={nativeServices} />);
+const services = { ...nativeServices, push: nativePush };
+
+registerRootComponent(() => <App services={services} />);

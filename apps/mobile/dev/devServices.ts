@@ -5,6 +5,7 @@ import { nativeServices } from '@/services/nativeServices';
 
 import { browserServices } from './browser/browserServices';
 import { getDevFlag } from './devFlags';
+import { fakePush } from './fakePush';
 
 async function requestPermission(source: PhotoSource): Promise<boolean> {
   const isDenied = await getDevFlag('dev-permission-denied');
@@ -15,4 +16,5 @@ export const devServices: AppServices = {
   ...nativeServices,
   ...(Platform.OS === 'web' && browserServices),
   photoPicker: { ...nativeServices.photoPicker, requestPermission },
+  push: fakePush,
 };

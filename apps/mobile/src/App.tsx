@@ -35,6 +35,8 @@ export function App({ services, children }: PropsWithChildren<{ services: AppSer
   const isSessionRestored = useSessionPersistence(services.tokenStorage);
   useEffect(() => observeDeviceState(), []);
   useEffect(() => subscribeToPostLinks(), []);
+  // An export remains when the app is killed while the share sheet is open.
+  useEffect(() => void services.sharing.deleteSharedFiles(), [services.sharing]);
 
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
   if (!isReady) {

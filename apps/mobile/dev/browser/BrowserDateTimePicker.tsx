@@ -3,10 +3,24 @@ import dayjs from 'dayjs';
 import { DateTimeSheet } from '@/components/dateTime/DateTimeSheet';
 import type { DateTimePickerProps } from '@/services';
 import { radius, spacing, typography, useTheme } from '@/theme';
+import { parseClockTime } from '@/utils/clockTime';
 
-const INPUT_FORMAT = 'YYYY-MM-DDTHH:mm';
+const INPUTS_BY_MODE = {
+  datetime: {
+    type: 'datetime-local',
+    label: 'Date and time',
+    format: 'YYYY-MM-DDTHH:mm',
+    parseText: (text: string) => dayjs(text).toDate(),
+  },
+  time: { type: 'time', label: 'Time', format: 'HH:mm', parseText: parseClockTime },
+};
 
-export function BrowserDateTimePicker({ maximumDate, ...sheetProps }: DateTimePickerProps) {
+export function BrowserDateTimePicker({
+  mode = 'datetime',
+  maximumDate,
+  ...sheetProps
+}: DateTimePickerProps) {
+  const { type, label, format, parseText } = INPUTS_BY_MODE[mode];
   const { colors, isDark } = useTheme();
   const inputStyle = {
     padding: spacing.lg,
@@ -24,11 +38,11 @@ export function BrowserDateTimePicker({ maximumDate, ...sheetProps }: DateTimePi
       {...sheetProps}
       renderInput={(value, onChange) => (
         <input
-          type="datetime-local"
-          aria-label="Date and time"
-          defaultValue={dayjs(value).format(INPUT_FORMAT)}
-          max={dayjs(maximumDate).format(INPUT_FORMAT)}
-          onChange={({ target }) => onChange(target.value ? dayjs(target.value).toDate() : value)}
+          type={type}
+          aria-label={label}
+          defaultValue={dayjs(value).format(format)}
+          max={maximumDate && dayjs(maximumDate).format(format)}
+          onChange={({ target }) => onChange(target.value ? parseText(target.value) : value)}
           style={inputStyle}
         />
       )}

@@ -33,6 +33,7 @@ const sharing: SharingService = {
 /** Simulates a user who grants the permission in the system's settings. */
 async function openSettings(): Promise<void> {
   await setDevFlag('dev-permission-denied', false);
+  await setDevFlag('dev-notifications-denied', false);
   showSuccessToast('Permission granted (simulated)');
 }
 

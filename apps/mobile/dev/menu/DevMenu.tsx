@@ -8,6 +8,7 @@ import { createStyleHook, MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
 
 import { useDevFlag } from '../devFlags';
 import { ModelModeSection } from './ModelModeSection';
+import { PushSection } from './PushSection';
 import { TestLoginSection } from './TestLoginSection';
 
 function PermissionSection() {
@@ -43,6 +44,7 @@ export function DevMenu() {
           <TestLoginSection closeMenu={sheet.close} />
           <ModelModeSection />
           <PermissionSection />
+          <PushSection closeMenu={sheet.close} />
         </View>
       </Sheet>
     </>

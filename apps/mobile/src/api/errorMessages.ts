@@ -17,6 +17,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   code_expired: 'That code has expired. Request a new one.',
   code_invalid: "That code isn't right. Check it and try again.",
   email_delivery_failed: "We couldn't send the email. Check the address and try again.",
+  handle_mismatch: "That isn't your current handle. Check it and try again.",
   handle_taken: 'That handle is taken. Try another one.',
   setup_required: 'Finish setting up your profile first.',
   unauthenticated: 'Please sign in again.',

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ComposePostScreen } from '@/screens/compose-post/ComposePostScreen';
 import { GutRecordScreen } from '@/screens/journal/GutRecordScreen';
 import { MealDetailScreen } from '@/screens/journal/MealDetailScreen';
+import { LegalDocumentScreen } from '@/screens/legal/LegalDocumentScreen';
 import { AnalyzingScreen } from '@/screens/meal/AnalyzingScreen';
 import { ReviewMealScreen } from '@/screens/meal/ReviewMealScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
@@ -13,6 +14,8 @@ import { FollowListScreen } from '@/screens/people/FollowListScreen';
 import { UserProfileScreen } from '@/screens/people/UserProfileScreen';
 import { PostDetailScreen } from '@/screens/post-detail/PostDetailScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { CodeEntryScreen } from '@/screens/sign-in/CodeEntryScreen';
 import { ProfileSetupScreen } from '@/screens/sign-in/ProfileSetupScreen';
 import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
@@ -65,8 +68,11 @@ export function RootNavigator() {
             <Stack.Screen name="ComposePost" component={ComposePostScreen} />
             <Stack.Screen name="PostDetail" component={PostDetailScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </>
         )}
+        <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       </Stack.Navigator>
       {accountStatus === 'signedIn' && <SignedInEffects />}
     </NavigationContainer>

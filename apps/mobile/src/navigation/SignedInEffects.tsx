@@ -1,6 +1,7 @@
 import { useSessionRefresh } from '@/api/account';
 import { useEvidenceKeysQuery } from '@/api/evidence';
 import { useIngredientCatalog } from '@/api/ingredients';
+import { useDailyReminder } from '@/hooks/useDailyReminder';
 import { useEventSocket } from '@/hooks/useEventSocket';
 import { useSyncRunner } from '@/hooks/useSyncRunner';
 
@@ -9,6 +10,7 @@ export function SignedInEffects() {
   useSessionRefresh();
   useSyncRunner();
   useEventSocket();
+  useDailyReminder();
   // Loaded ahead of use, so that the first meal entered offline has suggestions.
   useIngredientCatalog();
   useEvidenceKeysQuery();

@@ -57,3 +57,16 @@ test('closes without a value when the date dialog is dismissed', async () => {
 
   expect(onClose.mock.calls).toEqual([[null]]);
 });
+
+test('skips the date dialog in time mode', () => {
+  render(
+    <AndroidDateTimePicker
+      title="Reminder time"
+      mode="time"
+      initialValue={now}
+      onClose={onClose}
+    />,
+  );
+
+  expect(getOpenDialog()).toMatchObject({ mode: 'time', value: now });
+});

@@ -20,9 +20,17 @@ function openDialog(options: AndroidNativeProps): Promise<Date | null> {
 }
 
 /** Android has no combined picker, so this opens the date dialog and then the time dialog. */
-export function AndroidDateTimePicker({ initialValue, maximumDate, onClose }: DateTimePickerProps) {
+export function AndroidDateTimePicker({
+  mode,
+  initialValue,
+  maximumDate,
+  onClose,
+}: DateTimePickerProps) {
   const openDialogs = useEffectEvent(async () => {
-    const date = await openDialog({ mode: 'date', value: initialValue, maximumDate });
+    const date =
+      mode === 'time'
+        ? initialValue
+        : await openDialog({ mode: 'date', value: initialValue, maximumDate });
     onClose(date && (await openDialog({ mode: 'time', value: date, is24Hour: is24HourClock() })));
   });
 

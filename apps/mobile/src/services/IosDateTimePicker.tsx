@@ -5,14 +5,18 @@ import { DateTimeSheet } from '@/components/dateTime/DateTimeSheet';
 
 import type { DateTimePickerProps } from './types';
 
-export function IosDateTimePicker({ maximumDate, ...sheetProps }: DateTimePickerProps) {
+export function IosDateTimePicker({
+  mode = 'datetime',
+  maximumDate,
+  ...sheetProps
+}: DateTimePickerProps) {
   return (
     <DateTimeSheet
       {...sheetProps}
       renderInput={(value, onChange) => (
         <DateTimePicker
-          accessibilityLabel="Date and time"
-          mode="datetime"
+          accessibilityLabel={mode === 'time' ? 'Time' : 'Date and time'}
+          mode={mode}
           display="spinner"
           value={value}
           maximumDate={maximumDate}

@@ -8,7 +8,8 @@ import { nativeSharing } from './nativeSharing';
 import { nativeTokenStorage } from './nativeTokenStorage';
 import type { AppServices } from './types';
 
-export const nativeServices: AppServices = {
+/** The services that both entries use. Importing expo-notifications logs a warning in Expo Go. */
+export const nativeServices: Omit<AppServices, 'push'> = {
   tokenStorage: nativeTokenStorage,
   photoFiles: nativePhotoFiles,
   photoPicker: nativePhotoPicker,

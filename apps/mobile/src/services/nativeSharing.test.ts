@@ -5,6 +5,7 @@ import { Platform, Share } from 'react-native';
 import { nativeSharing } from './nativeSharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.useFakeTimers();
 
 async function shareExport(content: string): Promise<File> {
   await nativeSharing.shareFile({ fileName: 'export.json', mimeType: 'application/json', content });
@@ -21,11 +22,29 @@ test('the share sheet receives a file with the given name and type', async () =>
 });
 
 test('sharing the same name again replaces the content', async () => {
+  let sharedContent = '';
   await shareExport('{"meals":[1,2]}');
+  jest.mocked(shareAsync).mockImplementationOnce(async (uri) => {
+    sharedContent = await new File(uri).text();
+  });
 
+  await shareExport('{}');
+
+  expect(sharedContent).toBe('{}');
+});
+
+test('the file outlasts the share sheet only on Android', async () => {
   const file = await shareExport('{}');
 
-  expect(await file.text()).toBe('{}');
+  expect(file.exists).toBe(Platform.OS === 'android');
+});
+
+test('no file remains five minutes after sharing', async () => {
+  const file = await shareExport('{}');
+
+  jest.advanceTimersByTime(5 * 60 * 1000);
+
+  expect(file.exists).toBe(false);
 });
 
 test('shared files can be deleted', async () => {

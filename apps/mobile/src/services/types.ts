@@ -38,10 +38,27 @@ export interface PhotoPickerService {
 }
 
 export interface SharingService {
+  /** Resolves when the share sheet closes, also by cancellation. Its temporary file is deleted. */
   shareFile: (file: { fileName: string; mimeType: string; content: string }) => Promise<void>;
   /** Deletes the temporary files that `shareFile` wrote. */
   deleteSharedFiles: () => Promise<void>;
   shareLink: (url: string) => Promise<void>;
+}
+
+export interface PushPrefs {
+  /** The local time of the daily reminder as HH:mm, or null for no reminder. */
+  reminderTime: string | null;
+}
+
+/** The daily reminder is the only system notification. */
+export interface PushService {
+  hasPermission: () => Promise<boolean>;
+  /** Asks for permission if the system still allows it. Resolves to whether it is granted. */
+  register: () => Promise<boolean>;
+  /** Calls `handler` for each tap, also the one that launched the app. Returns the unsubscriber. */
+  onReceive: (handler: () => void) => () => void;
+  /** Replaces the scheduled reminder. */
+  setPrefs: (prefs: PushPrefs) => Promise<void>;
 }
 
 interface SystemSettingsService {
@@ -50,8 +67,10 @@ interface SystemSettingsService {
 
 export interface DateTimePickerProps {
   title: string;
+  /** Defaults to `datetime`. */
+  mode?: 'datetime' | 'time';
   initialValue: Date;
-  maximumDate: Date;
+  maximumDate?: Date;
   /** Called once, with null when the user cancels. */
   onClose: (value: Date | null) => void;
 }
@@ -60,6 +79,7 @@ export interface AppServices {
   tokenStorage: TokenStorage;
   photoFiles: PhotoFileService;
   photoPicker: PhotoPickerService;
+  push: PushService;
   sharing: SharingService;
   systemSettings: SystemSettingsService;
   /** Opens when it is mounted. */

@@ -30,6 +30,12 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
       pickPhoto: jest.fn(async () => ({ uri: 'file:///cache/picked.jpg', capturedAt: null })),
       getPendingPhoto: jest.fn(async () => null),
     },
+    push: {
+      hasPermission: jest.fn(async () => true),
+      register: jest.fn(async () => true),
+      onReceive: jest.fn(() => () => {}),
+      setPrefs: jest.fn(async () => {}),
+    },
     sharing: {
       shareFile: jest.fn(async () => {}),
       deleteSharedFiles: jest.fn(async () => {}),

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { DateTimePickerProps } from '@/services';
 
-interface DateTimeSheetProps extends Omit<DateTimePickerProps, 'maximumDate'> {
+interface DateTimeSheetProps extends Omit<DateTimePickerProps, 'mode' | 'maximumDate'> {
   renderInput: (value: Date, onChange: (value: Date) => void) => ReactNode;
 }
 

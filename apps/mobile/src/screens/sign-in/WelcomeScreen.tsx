@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -10,7 +11,7 @@ import { EmailForm } from './EmailForm';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 /** The height of the texts, the controls and the system bars; the illustration gets the rest. */
-const RESERVED_HEIGHT = 540;
+const RESERVED_HEIGHT = 584;
 const MIN_ILLUSTRATION_HEIGHT = 150;
 const MAX_ILLUSTRATION_HEIGHT = 310;
 
@@ -39,9 +40,12 @@ export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>) {
       </View>
       <View style={styles.actions}>
         <EmailForm onCodeSent={(email) => navigation.navigate('CodeEntry', { email })} />
-        <AppText variant="caption" align="center" style={styles.disclaimer}>
-          {MEDICAL_DISCLAIMER}
-        </AppText>
+        <View>
+          <AppText variant="caption" align="center" style={styles.disclaimer}>
+            {MEDICAL_DISCLAIMER}
+          </AppText>
+          <LegalLinks />
+        </View>
       </View>
     </Screen>
   );

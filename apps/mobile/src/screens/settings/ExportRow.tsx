@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useShareExport } from '@/api/accountData';
+import { getErrorMessage } from '@/api/errorMessages';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { showErrorToast } from '@/components/ui/toasts';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { flushSyncQueue } from '@/hooks/useSyncRunner';
+import { useTheme } from '@/theme';
+
+import { formatUnsyncedCount } from './unsyncedEntries';
+
+function getSubtitle(isOnline: boolean, isPending: boolean): string {
+  if (isPending) {
+    return 'Preparing your file…';
+  }
+  return isOnline ? 'A file, without photos' : 'Needs a connection';
+}
+
+export function ExportRow() {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const shareExport = useShareExport();
+  const [isSyncing, setIsSyncing] = useState(false);
+  const [unsyncedCount, setUnsyncedCount] = useState(0);
+  const isPending = isSyncing || shareExport.isPending;
+
+  function startExport() {
+    shareExport.mutate(undefined, { onError: (error) => showErrorToast(getErrorMessage(error)) });
+  }
+
+  async function syncAndExport() {
+    setIsSyncing(true);
+    const remainingCount = await flushSyncQueue();
+    setIsSyncing(false);
+    if (remainingCount > 0) {
+      setUnsyncedCount(remainingCount);
+    } else {
+      startExport();
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="download"
+        title="Export my data"
+        subtitle={getSubtitle(isOnline, isPending)}
+        trailing={
+          isPending ? (
+            <ActivityIndicator aria-label="Preparing your file" color={colors.textPrimary} />
+          ) : undefined
+        }
+        disabled={!isOnline || isPending}
+        onPress={() => void syncAndExport()}
+      />
+      <ConfirmSheet
+        visible={unsyncedCount > 0}
+        onClose={() => setUnsyncedCount(0)}
+        title={formatUnsyncedCount(unsyncedCount)}
+        message="Changes that are only on this phone will be missing from the file. They are marked in your Log."
+        confirmLabel="Export anyway"
+        onConfirm={startExport}
+      />
+    </>
+  );
+}

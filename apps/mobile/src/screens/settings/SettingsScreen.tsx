@@ -1,0 +1,101 @@
+import { StyleSheet } from 'react-native';
+
+import { useCurrentUser } from '@/api/account';
+import { SupportRow } from '@/components/legal/SupportRow';
+import { Avatar } from '@/components/photo/Avatar';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { LEGAL_DOCUMENTS } from '@/screens/legal/legalDocuments';
+import { spacing } from '@/theme';
+import { APP_VERSION } from '@/utils/appConfig';
+
+import { ExportRow } from './ExportRow';
+import { NotificationSettings } from './NotificationSettings';
+import { PlanCard } from './PlanCard';
+import { SettingsSection } from './SettingsSection';
+import { SignOutRow } from './SignOutRow';
+
+const DOCUMENT_NAMES = ['disclaimer', 'terms', 'privacy'] as const;
+
+export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>) {
+  const user = useCurrentUser();
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Settings" />}
+      offlineMessage="Changes need a connection."
+      contentStyle={styles.content}
+    >
+      <ListCard>
+        <ListRow
+          leading={<Avatar user={user} size={44} />}
+          title={user.displayName}
+          subtitle={user.email ?? `@${user.handle}`}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </ListCard>
+
+      <SettingsSection title="Plan and today's usage">
+        <PlanCard />
+      </SettingsSection>
+
+      <SettingsSection title="Notifications">
+        <NotificationSettings />
+      </SettingsSection>
+
+      <SettingsSection title="Privacy and data">
+        <ListCard>
+          <ListRow
+            icon="block"
+            title="Blocked users"
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
+          <ExportRow />
+        </ListCard>
+      </SettingsSection>
+
+      <SettingsSection title="About">
+        <ListCard>
+          <ListRow
+            icon="book"
+            title="Sources and method"
+            onPress={() => navigation.navigate('Sources')}
+          />
+          {DOCUMENT_NAMES.map((name) => (
+            <ListRow
+              key={name}
+              icon={LEGAL_DOCUMENTS[name].icon}
+              title={LEGAL_DOCUMENTS[name].title}
+              onPress={() => navigation.navigate('LegalDocument', { document: name })}
+            />
+          ))}
+          <SupportRow />
+        </ListCard>
+      </SettingsSection>
+
+      <SettingsSection title="Account">
+        <ListCard>
+          <SignOutRow />
+          <ListRow
+            icon="trash"
+            tone="error"
+            title="Delete account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListCard>
+      </SettingsSection>
+
+      <AppText variant="caption" align="center">
+        Bellyleaf {APP_VERSION}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, paddingTop: spacing.xs },
+});
