@@ -140,14 +140,15 @@ test('a follow shows on every screen before the server answers', async ({
 test("following a suggested account adds it to the user's list", async ({
   page,
   account,
+  createAccount,
   openApp,
 }) => {
+  const author = await createAccount({ displayName: `Kai ${createUniqueWord()}` });
+  // Suggestions rank by post count, and other tests publish too.
+  await Promise.all(Array.from({ length: 6 }, () => createPost(author)));
   await openApp(account);
 
-  await page
-    .getByRole('button', { name: /^Follow / })
-    .first()
-    .click();
+  await page.getByRole('button', { name: `Follow ${author.user.displayName}` }).click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: '1 following' }).click();
 

@@ -7,6 +7,7 @@ import { followAccount, goBack, openProfile, searchFor } from '../support/people
 import { createComment, createPost } from '../support/posts';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
+const UNREAD_COUNT = 3;
 const NOT_FOUND_RESPONSE = { status: 404, json: { code: 'not_found', message: 'Not found' } };
 
 async function captureWhenVisible(page: Page, text: string, name: string): Promise<void> {
@@ -110,7 +111,11 @@ test('inbox', async ({ page, apiUrl, getSeedAccount, openApp }) => {
   await captureWhenVisible(page, "That didn't load", 'inbox-error');
   await page.route(`${apiUrl}/notifications`, async (route) => {
     const inbox: NotificationPage = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...inbox, results: [createReminder(), ...inbox.results] } });
+    const results = [createReminder(), ...inbox.results].map((notification, index) => ({
+      ...notification,
+      read: index >= UNREAD_COUNT,
+    }));
+    await route.fulfill({ json: { ...inbox, results } });
   });
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureWhenVisible(page, 'Time to record a meal', 'inbox');

@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 
 import { FollowButton } from './FollowButton';
 
-export const SUGGESTION_CARD_SIZE = { width: 136, height: 176 };
+export const SUGGESTION_CARD_SIZE = { width: 126, height: 176 };
 
 const MAX_WIDTH_SCALE = 1.5;
 

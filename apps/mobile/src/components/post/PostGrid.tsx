@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Post, PostPage } from '@/api/generated';
@@ -23,6 +24,7 @@ interface PostGridProps {
   emptyState: ReactElement;
   /** Replaces `query.refetch` on pull to refresh. */
   onRefresh?: () => unknown;
+  ref?: RefObject<FlashListRef<Post> | null>;
 }
 
 export function PostGrid({ header, ...listProps }: PostGridProps) {
@@ -60,7 +62,7 @@ const PostTile = memo(function PostTile({ post, index }: { post: Post; index: nu
   );
 });
 
-function PostGridSkeleton() {
+export function PostGridSkeleton() {
   return (
     <View style={styles.skeleton}>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (

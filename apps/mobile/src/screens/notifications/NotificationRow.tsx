@@ -54,7 +54,7 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
     <PressableScale
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.row, isNew && styles.newRow]}
+      style={styles.row}
     >
       <View style={styles.actor}>
         {actor ? <Avatar user={actor} size={IMAGE_SIZE} /> : <Mascot size={IMAGE_SIZE} />}
@@ -63,7 +63,7 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
         </View>
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodySmall" color="textPrimary" numberOfLines={4}>
+        <AppText variant="bodySmall" numberOfLines={4}>
           <AppText variant="bodySmallStrong">{subject}</AppText> {predicate}
         </AppText>
         {commentBody !== '' && (
@@ -71,9 +71,10 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
             “{commentBody}”
           </AppText>
         )}
-        <AppText variant={isNew ? 'captionStrong' : 'caption'} color={isNew ? 'accent' : undefined}>
-          {isNew ? `New · ${elapsedTime}` : elapsedTime}
-        </AppText>
+        <View style={styles.time}>
+          {isNew && <View style={styles.newDot} />}
+          <AppText variant="caption">{elapsedTime}</AppText>
+        </View>
       </View>
       {photoKey !== null && <Photo photoKey={photoKey} size="thumbnail" style={styles.photo} />}
     </PressableScale>
@@ -85,13 +86,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginBottom: 6,
-    padding: spacing.md,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: 'transparent',
+    paddingVertical: 10,
   },
-  newRow: { backgroundColor: colors.surface, borderColor: colors.border },
   actor: { alignSelf: 'flex-start' },
   typeBadge: {
     position: 'absolute',
@@ -106,5 +102,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.background,
   },
   texts: { flex: 1, gap: 2 },
+  time: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  newDot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.accent },
   photo: { alignSelf: 'flex-start', width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: 14 },
 }));

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
 
 import type { Notification } from '@/api/generated';
 import { useInboxQuery } from '@/api/notifications';
@@ -8,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StateView } from '@/components/ui/StateView';
 import { useRecordSheet } from '@/hooks/useRecordSheet';
 import type { RootStackScreenProps } from '@/navigation/types';
@@ -35,6 +37,19 @@ export function NotificationsScreen({ navigation }: RootStackScreenProps<'Notifi
     else navigation.navigate('PostDetail', { postId: refId });
   }
 
+  function renderNotification({ item, index }: ListRenderItemInfo<Notification>) {
+    const isNew = newIds.has(item.id);
+    const startsSection = newCount > 0 && (index === 0 || index === newCount);
+    return (
+      <>
+        {startsSection && (
+          <SectionLabel style={styles.sectionLabel}>{isNew ? 'New' : 'Earlier'}</SectionLabel>
+        )}
+        <NotificationRow notification={item} isNew={isNew} onPress={() => openTarget(item)} />
+      </>
+    );
+  }
+
   return (
     <Screen
       scrollable={false}
@@ -44,19 +59,8 @@ export function NotificationsScreen({ navigation }: RootStackScreenProps<'Notifi
       <PagedList
         query={query}
         keyExtractor={(notification) => notification.id}
-        renderItem={({ item }) => (
-          <NotificationRow
-            notification={item}
-            isNew={newIds.has(item.id)}
-            onPress={() => openTarget(item)}
-          />
-        )}
-        contentContainerStyle={styles.list}
-        skeleton={
-          <View style={styles.skeleton}>
-            <UserRowsSkeleton />
-          </View>
-        }
+        renderItem={renderNotification}
+        skeleton={<UserRowsSkeleton />}
         emptyState={
           <StateView
             title="No notifications yet"
@@ -70,7 +74,5 @@ export function NotificationsScreen({ navigation }: RootStackScreenProps<'Notifi
 }
 
 const styles = StyleSheet.create({
-  // The padding of a row completes the screen margin.
-  list: { paddingHorizontal: spacing.screen - spacing.md },
-  skeleton: { paddingHorizontal: spacing.md },
+  sectionLabel: { marginTop: spacing.md, marginBottom: spacing.xs },
 });

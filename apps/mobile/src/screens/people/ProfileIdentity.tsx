@@ -8,6 +8,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { radius, spacing } from '@/theme';
 
 const AVATAR_SIZE = 76;
+const MAX_TITLE_LENGTH = 16;
 
 interface ProfileIdentityProps {
   user: CurrentUser | UserSummary;
@@ -15,12 +16,14 @@ interface ProfileIdentityProps {
 }
 
 export function ProfileIdentity({ user, badge }: ProfileIdentityProps) {
+  const isLongName = user.displayName.length > MAX_TITLE_LENGTH;
+
   return (
     <View style={styles.identity}>
       <Avatar user={user} size={AVATAR_SIZE} />
       <View style={styles.details}>
         <View style={styles.names}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isLongName ? 'heading' : 'title'}>
             {user.displayName}
           </AppText>
           <AppText variant="bodySmall">@{user.handle}</AppText>

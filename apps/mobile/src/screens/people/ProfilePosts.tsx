@@ -1,7 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@/api/account';
+import type { Post } from '@/api/generated';
 import type { UserPostList } from '@/api/postCache';
 import { useUserPostsQuery } from '@/api/posts';
 import { PostGrid } from '@/components/post/PostGrid';
@@ -30,10 +33,13 @@ export function ProfilePosts({ userId, children, onRefresh }: ProfilePostsProps)
   const [list, setList] = useState<UserPostList>('posts');
   const postsQuery = useUserPostsQuery(userId, list);
   const isOwnProfile = useCurrentUser().id === userId;
+  const listRef = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(listRef);
   useRefetchOnFocus(postsQuery.refetch);
 
   return (
     <PostGrid
+      ref={listRef}
       query={postsQuery}
       onRefresh={() => Promise.all([onRefresh(), postsQuery.refetch()])}
       header={

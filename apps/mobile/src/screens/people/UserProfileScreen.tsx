@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '@/api/account';
 import { useProfileQuery } from '@/api/profiles';
 import { FollowButton } from '@/components/people/FollowButton';
+import { PostGridSkeleton } from '@/components/post/PostGrid';
 import { Badge } from '@/components/ui/Badge';
 import { LoadErrorView } from '@/components/ui/LoadErrorView';
 import { Screen } from '@/components/ui/Screen';
@@ -79,6 +80,7 @@ function ProfilePlaceholder({ query }: { query: ReturnType<typeof useProfileQuer
       <Skeleton height={67} radius={radius.card} />
       <Skeleton height={MIN_TOUCH_TARGET} radius={radius.round} />
       <Skeleton height={MIN_TOUCH_TARGET} radius={radius.round} />
+      <PostGridSkeleton />
     </View>
   );
 }

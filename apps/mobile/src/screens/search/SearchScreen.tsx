@@ -11,6 +11,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
 
+import { ExampleSearches } from './ExampleSearches';
 import { PeopleResults } from './PeopleResults';
 import { PostResults } from './PostResults';
 
@@ -40,7 +41,8 @@ export function SearchScreen() {
       );
     }
     if (scope === 'people') return <PeopleResults text={searchText} />;
-    return <PostResults text={searchText} onSelectExample={setInputText} />;
+    if (searchText === '') return <ExampleSearches onSelect={setInputText} />;
+    return <PostResults text={searchText} />;
   }
 
   const clearButton = inputText !== '' && (
