@@ -1,24 +1,26 @@
 import { useWindowDimensions } from 'react-native';
 
 import { MealImage } from '@/components/meal/MealImage';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { JournalMeal } from '@/state/syncQueue/types';
 import { radius } from '@/theme';
-import { getMealTitle } from '@/utils/meals';
+import { getMealTitle, hasPhoto } from '@/utils/meals';
 
 const PHOTO_HEIGHT_RATIO = 0.32;
 const PLATE_HEIGHT_RATIO = 0.24;
 
 export function MealHero({ meal }: { meal: JournalMeal }) {
-  const hasPhoto = Boolean(meal.photoKey ?? meal.localPhoto);
+  // Offline, only the thumbnail that the Log has shown is certain to be in the image cache.
+  const size = useIsOnline() ? 'full' : 'thumbnail';
   const height =
-    useWindowDimensions().height * (hasPhoto ? PHOTO_HEIGHT_RATIO : PLATE_HEIGHT_RATIO);
+    useWindowDimensions().height * (hasPhoto(meal) ? PHOTO_HEIGHT_RATIO : PLATE_HEIGHT_RATIO);
 
   return (
     <MealImage
       photoKey={meal.photoKey}
       localPhoto={meal.localPhoto}
       icons={meal.ingredients.map(({ icon }) => icon)}
-      size="full"
+      size={size}
       accessibilityLabel={getMealTitle(meal)}
       style={{ height, borderRadius: radius.photo }}
     />

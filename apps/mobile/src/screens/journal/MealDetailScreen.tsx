@@ -67,7 +67,7 @@ export function MealDetailScreen({ route }: RootStackScreenProps<'MealDetail'>) 
           />
         )
       }
-      offlineMessage="AI and posting need a connection."
+      offlineMessage="Posting needs a connection."
       onRefresh={status.refetch}
       contentStyle={styles.content}
     >
