@@ -14,6 +14,7 @@ export interface RequestOptions {
   signal?: AbortSignal;
   /** The account that the request is for. Required of work that can outlive a session. */
   userId?: string;
+  timeoutMs?: number;
 }
 
 const httpClient = create();
@@ -39,7 +40,7 @@ function assertSignedInAs(userId: string): void {
 /** Sends the request of a generated API function. Rejects with an `ApiError`. */
 export async function sendRequest<ResponseBody>(
   config: AxiosRequestConfig,
-  { signal, userId }: RequestOptions = {},
+  { signal, userId, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
 ): Promise<ResponseBody> {
   if (userId) {
     assertSignedInAs(userId);
@@ -50,7 +51,7 @@ export async function sendRequest<ResponseBody>(
   try {
     const response = await httpClient.request<ResponseBody>({
       signal,
-      timeout: LONG_REQUEST_PATH.test(config.url ?? '') ? LONG_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
+      timeout: LONG_REQUEST_PATH.test(config.url ?? '') ? LONG_TIMEOUT_MS : timeoutMs,
       ...config,
       headers: {
         ...config.headers,
