@@ -1,0 +1,126 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { postKeys } from '@/api/postCache';
+import { getDraft } from '@/state/mealDrafts/mealDraftStore';
+import { createTestUser, renderScreen } from '@/testing';
+import { mockError, mockNoContent, mockPendingResponse } from '@/testing/peopleFixtures';
+import { createTestPost, mockPostDetail } from '@/testing/postFixtures';
+
+import { PostDetailScreen } from './PostDetailScreen';
+
+const params = { postId: 'post-1' };
+
+async function renderPost(post = createTestPost()) {
+  mockPostDetail(post);
+  const context = await renderScreen('PostDetail', PostDetailScreen, { params });
+  await screen.findByText(/No comments yet/);
+  return context;
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('a post opens from its cached card before the server responds', async () => {
+  const { queryClient, navigationRef } = await renderPost();
+  const cachedPost = createTestPost({ id: 'post-2', dishName: 'Miso soup' });
+  queryClient.setQueryData(postKeys.feed, { pages: [{ results: [cachedPost] }] });
+  mockPendingResponse('/posts/post-2*');
+
+  await act(async () => navigationRef.navigate('PostDetail', { postId: 'post-2' }));
+
+  expect(screen.getByText('Miso soup')).toBeOnTheScreen();
+});
+
+test('a missing post shows "Post not found"', async () => {
+  mockError('/posts/post-1', 404, 'not_found');
+
+  await renderScreen('PostDetail', PostDetailScreen, { params });
+
+  expect(await screen.findByText('Post not found')).toBeOnTheScreen();
+});
+
+test('a cached post that is gone shows "Post not found"', async () => {
+  const { queryClient } = await renderPost();
+  mockError('/posts/post-1', 404, 'not_found');
+
+  await act(() => queryClient.invalidateQueries({ queryKey: postKeys.details }));
+
+  expect(await screen.findByText('Post not found')).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  mockError('/posts/post-1', 500, 'server_error');
+  await renderScreen('PostDetail', PostDetailScreen, { params });
+  await screen.findByText("That didn't load");
+  mockPostDetail(createTestPost());
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(/No comments yet/)).toBeOnTheScreen();
+});
+
+test('the author of a hidden post sees that it is hidden', async () => {
+  await renderPost(createTestPost({ status: 'hidden' }));
+
+  expect(screen.getByText(/Hidden by a moderator/)).toBeOnTheScreen();
+});
+
+test('Share passes the link of the post to the share sheet', async () => {
+  const { services } = await renderPost();
+  const shareLink = jest.spyOn(services.sharing, 'shareLink');
+
+  await pressButton('Share');
+
+  expect(shareLink).toHaveBeenCalledWith('bellyleaf://posts/post-1');
+});
+
+test('"Log this meal" opens a manual draft without the photo', async () => {
+  const { getCurrentRoute } = await renderPost(createTestPost({ photoKey: 'photo-1' }));
+
+  await pressButton('Log this meal');
+
+  const { mealId } = getCurrentRoute()?.params as { mealId: string };
+  expect(getDraft(mealId)?.baseMeal).toMatchObject({
+    source: 'manual',
+    photoKey: null,
+    ingredients: [{ name: 'Chickpeas', amount: 150 }],
+  });
+});
+
+test('an ingredient opens its explanation', async () => {
+  const ingredient = {
+    name: 'Fufu',
+    amount: null,
+    unit: 'g',
+    ingredientKey: null,
+    icon: null,
+  } as const;
+  await renderPost(createTestPost({ ingredients: [ingredient] }));
+
+  await pressButton('Fufu. Why good for gut?');
+
+  expect(await screen.findByText('No registered evidence yet')).toBeOnTheScreen();
+});
+
+test('the author deletes the post and returns to the previous screen', async () => {
+  const author = { ...createTestUser(), handle: 'sam' };
+  const { getCurrentRoute } = await renderPost(createTestPost({ author }));
+  const requests = mockNoContent('/posts/post-1');
+
+  await pressButton('Post options');
+  await pressButton('Delete post');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Feed'));
+  expect(requests[0]?.method).toBe('DELETE');
+});
+
+test('another user is offered Block in place of Delete', async () => {
+  await renderPost();
+
+  await pressButton('Post options');
+
+  expect(await screen.findByRole('button', { name: 'Block @mina_cooks' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete post' })).not.toBeOnTheScreen();
+});
