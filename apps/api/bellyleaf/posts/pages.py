@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 
 from bellyleaf.accounts.models import User
@@ -17,8 +18,10 @@ from bellyleaf.relationships.selectors import get_visible_user
 
 
 def get_serialized_post(viewer: User, post_id: UUID) -> dict[str, Any]:
-    rows = get_post_rows(get_viewer_scope(viewer))
-    return serialize_post_row(get_object_or_404(rows, id=post_id))
+    row = get_post_rows(get_viewer_scope(viewer)).filter(id=post_id).first()
+    if row is None:
+        raise NotFound
+    return serialize_post_row(row)
 
 
 def get_feed_page(viewer: User, request: Request) -> dict[str, Any]:

@@ -90,15 +90,15 @@ test('"Log this meal" opens a manual draft without the photo', async () => {
 
 test('an ingredient opens its explanation', async () => {
   const ingredient = {
-    name: 'Fufu',
+    name: 'Chicken',
     amount: null,
     unit: 'g',
-    ingredientKey: null,
+    ingredientKey: 'chicken',
     icon: null,
   } as const;
   await renderPost(createTestPost({ ingredients: [ingredient] }));
 
-  await pressButton('Fufu. Why good for gut?');
+  await pressButton('Chicken. Why good for gut?');
 
   expect(await screen.findByText('No registered evidence yet')).toBeOnTheScreen();
 });
