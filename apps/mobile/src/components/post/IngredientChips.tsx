@@ -72,7 +72,7 @@ function ExplainableChip({ ingredient, onPress }: ExplainableChipProps) {
       label={label}
       aria-label={`${label}. Why good for gut?`}
       leading={<FoodIcon name={ingredient.icon} size={ICON_SIZE} />}
-      icon={hasEvidence ? 'leaf' : undefined}
+      trailingIcon={hasEvidence ? 'leaf' : undefined}
       tone={hasEvidence ? 'brand' : 'neutral'}
       onPress={onPress}
     />

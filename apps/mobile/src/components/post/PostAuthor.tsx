@@ -23,7 +23,9 @@ export function PostAuthor({ author, elapsedTime, visibility }: PostAuthorProps)
           <AppText variant="caption" numberOfLines={1} style={styles.handle}>
             @{author.handle}
           </AppText>
-          <AppText variant="caption">· {elapsedTime}</AppText>
+          <AppText variant="caption" style={styles.time}>
+            · {elapsedTime}
+          </AppText>
           {visibility === 'followers' && (
             <View accessible role="img" aria-label="Followers only">
               <Icon name="group" size={14} color="textTertiary" />
@@ -39,5 +41,6 @@ const styles = StyleSheet.create({
   author: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
   names: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  time: { flexShrink: 0 },
   handle: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Post } from '@/api/generated';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -12,7 +12,7 @@ import { PostHeader } from './PostHeader';
 import { PostSummary } from './PostSummary';
 import { ReactionBar } from './ReactionBar';
 
-const MAX_CHIP_COUNT = 3;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface PostCardProps {
   post: Post;
@@ -22,6 +22,7 @@ interface PostCardProps {
 
 export const PostCard = memo(function PostCard({ post, onMenuPress }: PostCardProps) {
   const navigation = useNavigation();
+  const chipCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 2 : 3;
   const openPost = () => navigation.navigate('PostDetail', { postId: post.id });
 
   return (
@@ -29,7 +30,7 @@ export const PostCard = memo(function PostCard({ post, onMenuPress }: PostCardPr
       <PostHeader post={post} onMenuPress={onMenuPress} />
       <PressableScale accessibilityHint="Opens the post" onPress={openPost} style={styles.section}>
         <PostSummary post={post} compact />
-        <IngredientChips ingredients={post.ingredients} maxCount={MAX_CHIP_COUNT} />
+        <IngredientChips ingredients={post.ingredients} maxCount={chipCount} />
         {post.status === 'hidden' && <HiddenBadge style={styles.badge} />}
       </PressableScale>
       <ReactionBar post={post} onCommentPress={openPost} />

@@ -40,5 +40,5 @@ export function PostSummary({ post, compact = false, localPhoto }: PostSummaryPr
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.md },
+  title: { marginTop: spacing.md, marginBottom: 2 },
 });

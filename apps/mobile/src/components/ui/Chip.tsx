@@ -13,6 +13,7 @@ interface ChipProps {
   label: string;
   icon?: IconName;
   leading?: ReactNode;
+  trailingIcon?: IconName;
   /** Makes a pressable chip a checkbox; `tone` then applies only while it is selected. */
   selected?: boolean;
   tone?: Tone;
@@ -25,6 +26,7 @@ export function Chip({
   label,
   icon,
   leading,
+  trailingIcon,
   selected,
   tone = selected ? 'brand' : 'neutral',
   disabled,
@@ -48,6 +50,7 @@ export function Chip({
       <AppText variant="chip" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={foreground} />}
       {selected && <Icon name="check" size={16} color={foreground} strokeWidth={2.2} />}
     </View>
   );

@@ -22,7 +22,7 @@ export function PostPreview({ meal, caption, visibility }: PostPreviewProps) {
 
   return (
     <View>
-      <SectionLabel>What others will see</SectionLabel>
+      <SectionLabel style={styles.label}>What others will see</SectionLabel>
       <Card style={styles.card}>
         <PostAuthor author={user} elapsedTime="now" visibility={visibility} />
         <PostSummary post={{ ...meal, caption }} localPhoto={meal.localPhoto} />
@@ -38,5 +38,6 @@ export function PostPreview({ meal, caption, visibility }: PostPreviewProps) {
 }
 
 const styles = StyleSheet.create({
+  label: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   card: { gap: spacing.sm, marginBottom: spacing.md },
 });

@@ -13,7 +13,8 @@ import { spacing } from '@/theme';
 import { countCharacters } from '@/utils/text';
 
 const MAX_COMMENT_LENGTH = 300;
-const CONTROL_HEIGHT = 52;
+const INPUT_HEIGHT = 50;
+const SEND_BUTTON_SIZE = 52;
 
 interface CommentFormProps {
   postId: string;
@@ -61,7 +62,7 @@ export function CommentForm({ postId, inputRef, onSent }: CommentFormProps) {
         maxCharacters={characterCount > 0 ? MAX_COMMENT_LENGTH : undefined}
         error={getFieldError()}
         containerStyle={styles.field}
-        style={styles.input}
+        style={[styles.input, body === '' && styles.emptyInput]}
       />
       <IconButton
         icon="arrowUp"
@@ -85,6 +86,8 @@ export function CommentForm({ postId, inputRef, onSent }: CommentFormProps) {
 const styles = StyleSheet.create({
   form: { flexDirection: 'row', gap: spacing.sm },
   field: { flex: 1 },
-  input: { minHeight: CONTROL_HEIGHT - 2, maxHeight: 120 },
-  sendButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
+  input: { minHeight: INPUT_HEIGHT, maxHeight: 120 },
+  // A multiline input does not always return to one line when its text is cleared.
+  emptyInput: { height: INPUT_HEIGHT },
+  sendButton: { width: SEND_BUTTON_SIZE, height: SEND_BUTTON_SIZE },
 });
