@@ -1196,6 +1196,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /reports/details:
+    get:
+      operationId: getReportDetails
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Last local date, inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: First local date, inclusive.
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportDetails'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reports/summary:
+    get:
+      operationId: getReportSummary
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Last local date, inclusive.
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        description: First local date, inclusive.
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /users:
     get:
       operationId: searchUsers
@@ -1564,6 +1634,22 @@ components:
           format: uuid
       required:
       - photoKey
+    AverageRange:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        min:
+          type: number
+          format: double
+        max:
+          type: number
+          format: double
+      required:
+      - max
+      - min
     BlockedUserPage:
       type: object
       description: |-
@@ -1614,6 +1700,21 @@ components:
       - title
       - url
       - year
+    ComfortGroup:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        dayCount:
+          type: integer
+        averageComfort:
+          type: number
+          format: double
+      required:
+      - averageComfort
+      - dayCount
     Comment:
       type: object
       description: |-
@@ -1748,6 +1849,48 @@ components:
       - aiPosts
       - analyses
       - explanations
+    DailyScore:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        date:
+          type: string
+          format: date
+        average:
+          type: number
+          format: double
+        min:
+          type: integer
+        max:
+          type: integer
+      required:
+      - average
+      - date
+      - max
+      - min
+    DailySummary:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        date:
+          type: string
+          format: date
+        mealCount:
+          type: integer
+        fiber:
+          allOf:
+          - $ref: '#/components/schemas/NutrientRange'
+          nullable: true
+      required:
+      - date
+      - fiber
+      - mealCount
     EmailCodeRequest:
       type: object
       description: |-
@@ -2133,6 +2276,37 @@ components:
       required:
       - nextCursor
       - results
+    GutScores:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        comfort:
+          $ref: '#/components/schemas/ScoreTrend'
+        bloating:
+          $ref: '#/components/schemas/ScoreTrend'
+        stoolForm:
+          $ref: '#/components/schemas/ScoreTrend'
+      required:
+      - bloating
+      - comfort
+      - stoolForm
+    IngredientCount:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredient:
+          $ref: '#/components/schemas/ReportIngredient'
+        mealCount:
+          type: integer
+      required:
+      - ingredient
+      - mealCount
     IngredientInput:
       type: object
       description: |-
@@ -2167,6 +2341,27 @@ components:
             $ref: '#/components/schemas/IngredientInput'
       required:
       - ingredients
+    LowComfortDay:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        date:
+          type: string
+          format: date
+        comfort:
+          type: integer
+          description: The lowest score of the day.
+        meals:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportMeal'
+      required:
+      - comfort
+      - date
+      - meals
     MarkReadInput:
       type: object
       description: |-
@@ -2367,6 +2562,20 @@ components:
       - dinner
       - snack
       type: string
+    MealTypeCount:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        mealType:
+          $ref: '#/components/schemas/MealType'
+        mealCount:
+          type: integer
+      required:
+      - mealCount
+      - mealType
     Notification:
       type: object
       description: |-
@@ -2546,6 +2755,86 @@ components:
       - ingredients
       - nutrition
       - nutritionCoverage
+    Pattern:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        ingredient:
+          $ref: '#/components/schemas/ReportIngredient'
+        companions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportIngredient'
+          description: Eaten on nearly the same days.
+        withIngredient:
+          $ref: '#/components/schemas/ComfortGroup'
+        withoutIngredient:
+          $ref: '#/components/schemas/ComfortGroup'
+        meals:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatternMeal'
+      required:
+      - companions
+      - ingredient
+      - meals
+      - withIngredient
+      - withoutIngredient
+    PatternMeal:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        meal:
+          $ref: '#/components/schemas/ReportMeal'
+        comfort:
+          type: integer
+          description: The score that followed the meal.
+      required:
+      - comfort
+      - meal
+    PatternReport:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        endDate:
+          type: string
+          format: date
+        dayCount:
+          type: integer
+        ratedDayCount:
+          type: integer
+          description: Days with a comfort score.
+        observedDayCount:
+          type: integer
+          description: Rated days with an ingredient logged in the 24 hours before
+            the score.
+        minGroupDayCount:
+          type: integer
+          description: Days that a test needs with the ingredient, and also without
+            it.
+        testedIngredientCount:
+          type: integer
+        patterns:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pattern'
+      required:
+      - dayCount
+      - endDate
+      - minGroupDayCount
+      - observedDayCount
+      - patterns
+      - ratedDayCount
+      - testedIngredientCount
     PhotoUpload:
       type: object
       description: |-
@@ -2577,6 +2866,21 @@ components:
       required:
       - free
       - premium
+    Plant:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        name:
+          type: string
+        icon:
+          type: string
+          nullable: true
+      required:
+      - icon
+      - name
     Post:
       type: object
       description: |-
@@ -2838,11 +3142,229 @@ components:
       - save
       - want
       type: string
+    ReportDetails:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        mealTypes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealTypeCount'
+        topIngredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/IngredientCount'
+        gutScores:
+          $ref: '#/components/schemas/GutScores'
+        lowComfortDays:
+          type: array
+          items:
+            $ref: '#/components/schemas/LowComfortDay'
+        patternReport:
+          $ref: '#/components/schemas/PatternReport'
+      required:
+      - gutScores
+      - lowComfortDays
+      - mealTypes
+      - patternReport
+      - topIngredients
+    ReportIngredient:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        key:
+          type: string
+          description: The catalog key, or else the normalized name.
+        name:
+          type: string
+        icon:
+          type: string
+          nullable: true
+      required:
+      - icon
+      - key
+      - name
+    ReportMeal:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+        icons:
+          type: array
+          items:
+            type: string
+        dishName:
+          type: string
+        mealType:
+          $ref: '#/components/schemas/MealType'
+        eatenAt:
+          type: string
+          format: date-time
+        timezoneOffset:
+          type: integer
+          maximum: 840
+          minimum: -720
+      required:
+      - dishName
+      - eatenAt
+      - icons
+      - id
+      - mealType
+      - photoKey
+      - timezoneOffset
+    ReportSummary:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        mealCount:
+          type: integer
+        loggedDayCount:
+          type: integer
+        distinctIngredientCount:
+          type: integer
+        plantCount:
+          type: integer
+        weeklyPlantCount:
+          type: number
+          format: double
+          description: Average distinct plants in 7 days.
+        averageFiber:
+          allOf:
+          - $ref: '#/components/schemas/AverageRange'
+          nullable: true
+          description: Grams a day.
+        fiberDayCount:
+          type: integer
+          description: Days that averageFiber includes.
+        unestimatedMealCount:
+          type: integer
+          description: Meals without a fiber range.
+        isInProgress:
+          type: boolean
+          description: The period includes today, and `previous` covers the same elapsed
+            time.
+        dailySummaries:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailySummary'
+          description: Every date of the period.
+        plants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Plant'
+        previous:
+          $ref: '#/components/schemas/ReportTotals'
+      required:
+      - averageFiber
+      - dailySummaries
+      - distinctIngredientCount
+      - endDate
+      - fiberDayCount
+      - isInProgress
+      - loggedDayCount
+      - mealCount
+      - plantCount
+      - plants
+      - previous
+      - startDate
+      - unestimatedMealCount
+      - weeklyPlantCount
+    ReportTotals:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        mealCount:
+          type: integer
+        loggedDayCount:
+          type: integer
+        distinctIngredientCount:
+          type: integer
+        plantCount:
+          type: integer
+        weeklyPlantCount:
+          type: number
+          format: double
+          description: Average distinct plants in 7 days.
+        averageFiber:
+          allOf:
+          - $ref: '#/components/schemas/AverageRange'
+          nullable: true
+          description: Grams a day.
+        fiberDayCount:
+          type: integer
+          description: Days that averageFiber includes.
+        unestimatedMealCount:
+          type: integer
+          description: Meals without a fiber range.
+      required:
+      - averageFiber
+      - distinctIngredientCount
+      - endDate
+      - fiberDayCount
+      - loggedDayCount
+      - mealCount
+      - plantCount
+      - startDate
+      - unestimatedMealCount
+      - weeklyPlantCount
     Role:
       enum:
       - member
       - moderator
       type: string
+    ScoreTrend:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        average:
+          type: number
+          format: double
+          nullable: true
+          description: Average of the daily averages.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyScore'
+          description: Only the dates that have this score.
+      required:
+      - average
+      - days
     SessionToken:
       type: object
       description: |-

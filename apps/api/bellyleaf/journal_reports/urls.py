@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bellyleaf.journal_reports import views
+
+urlpatterns = [
+    path("reports/summary", views.ReportSummaryView.as_view()),
+    path("reports/details", views.ReportDetailsView.as_view()),
+]
