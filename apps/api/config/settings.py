@@ -140,6 +140,21 @@ MODEL_NAME: str = env.str("MODEL_NAME")
 MODEL_API_KEY: str = env.str("MODEL_API_KEY", default="")
 MODEL_TIMEOUT_SECONDS = 30.0
 
+# Subscriptions. A store's routes answer 503 while a value that they need is empty.
+
+PREMIUM_PRODUCT_ID: str = env.str("PREMIUM_PRODUCT_ID", default="premium_monthly")
+
+APP_STORE_ROOT_CERTIFICATE_PATH: str = env.str("APP_STORE_ROOT_CERTIFICATE_PATH", default="")
+APP_STORE_APP_ID: int | None = env.int("APP_STORE_APP_ID", default=None)
+APP_STORE_BUNDLE_ID: str = env.str("APP_STORE_BUNDLE_ID", default="app.bellyleaf")
+APP_STORE_ENVIRONMENTS: list[str] = env.list("APP_STORE_ENVIRONMENTS", default=["Production"])
+
+GOOGLE_PLAY_SERVICE_ACCOUNT_PATH: str = env.str("GOOGLE_PLAY_SERVICE_ACCOUNT_PATH", default="")
+GOOGLE_PLAY_PUSH_AUDIENCE: str = env.str("GOOGLE_PLAY_PUSH_AUDIENCE", default="")
+GOOGLE_PLAY_PUSH_EMAIL: str = env.str("GOOGLE_PLAY_PUSH_EMAIL", default="")
+GOOGLE_PLAY_PACKAGE_NAME: str = env.str("GOOGLE_PLAY_PACKAGE_NAME", default="app.bellyleaf")
+GOOGLE_PLAY_ALLOW_TEST_PURCHASES: bool = env.bool("GOOGLE_PLAY_ALLOW_TEST_PURCHASES", default=False)
+
 # HTTP API
 
 THROTTLE_RATES: dict[str, str | None] = {
@@ -152,6 +167,7 @@ THROTTLE_RATES: dict[str, str | None] = {
     "follows": "300/hour",
     "content_reports": "60/hour",
     "exports": "30/hour",
+    "purchases": "120/hour",
 }
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["bellyleaf.accounts.authentication.BearerAuthentication"],

@@ -18,6 +18,9 @@ os.environ.update(
     DATA_DIRECTORY=_data_directory,
     REDIS_URL="",
     TRUSTED_PROXY_COUNT="0",
+    APP_STORE_ROOT_CERTIFICATE_PATH="",
+    GOOGLE_PLAY_SERVICE_ACCOUNT_PATH="",
+    GOOGLE_PLAY_PUSH_AUDIENCE="",
 )
 
 from config.settings import *

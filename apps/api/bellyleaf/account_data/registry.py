@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from django.db.models import Model
 
 from bellyleaf.accounts.models import Session, SignInCode, User, UserSearchWord
+from bellyleaf.billing.models import ProcessedNotification, StoreTransaction
 from bellyleaf.evidence.models import Citation, EvidenceEntry, EvidenceIngredient, Explanation
 from bellyleaf.gut_records.models import GutRecord, GutRecordTombstone
 from bellyleaf.meals.models import Analysis, Ingredient, MealLog, MealTombstone
@@ -56,6 +57,8 @@ USER_TABLES = [
     UserTable(Explanation, ["user"], export_key=None),
     UserTable(UsageReservation, ["counter__user"], export_key=None),
     UserTable(UsageCounter, ["user"], export_key=None),
+    # These rows stay. Deleting the user sets their foreign key to null.
+    UserTable(StoreTransaction, [], export_key=None),
     UserTable(Session, ["user"], export_key=None),
     UserTable(UserSearchWord, ["user"], export_key=None),
 ]
@@ -67,4 +70,5 @@ MODELS_WITHOUT_USER_DATA = [
     Citation,
     EvidenceEntry,
     EvidenceIngredient,
+    ProcessedNotification,
 ]

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from bellyleaf.billing import views
+
+urlpatterns = [
+    path("billing/purchases", views.PurchaseView.as_view()),
+    path("billing/app-store/notifications", views.AppStoreNotificationView.as_view()),
+    path("billing/google-play/notifications", views.GooglePlayNotificationView.as_view()),
+]
