@@ -2,8 +2,11 @@ import { registerRootComponent } from 'expo';
 
 import { setApiUrl } from '@/api/client';
 import { App } from '@/App';
+import { createNativeBilling } from '@/services/nativeBilling';
 import { nativePush } from '@/services/nativePush';
 import { nativeServices } from '@/services/nativeServices';
+
+import { storeBillingModule } from './modules/store-billing';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
@@ -11,6 +14,10 @@ if (!apiUrl) {
 }
 setApiUrl(apiUrl);
 
-const services = { ...nativeServices, push: nativePush };
+const services = {
+  ...nativeServices,
+  billing: createNativeBilling(storeBillingModule),
+  push: nativePush,
+};
 
 registerRootComponent(() => <App services={services} />);

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 
 /** In a browser each flag is a localStorage key, which Playwright sets to "true". */
-type DevFlag = 'dev-menu-hidden' | 'dev-permission-denied' | 'dev-notifications-denied';
+type DevFlag =
+  'dev-menu-hidden' | 'dev-permission-denied' | 'dev-notifications-denied' | 'dev-store-subscribed';
 
 export async function getDevFlag(flag: DevFlag): Promise<boolean> {
   return (await AsyncStorage.getItem(flag)) === 'true';

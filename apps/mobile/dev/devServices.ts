@@ -5,6 +5,7 @@ import { nativeServices } from '@/services/nativeServices';
 
 import { browserServices } from './browser/browserServices';
 import { getDevFlag } from './devFlags';
+import { fakeBilling } from './fakeBilling';
 import { fakePush } from './fakePush';
 
 async function requestPermission(source: PhotoSource): Promise<boolean> {
@@ -16,5 +17,6 @@ export const devServices: AppServices = {
   ...nativeServices,
   ...(Platform.OS === 'web' && browserServices),
   photoPicker: { ...nativeServices.photoPicker, requestPermission },
+  billing: fakeBilling,
   push: fakePush,
 };

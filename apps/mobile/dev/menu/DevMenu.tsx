@@ -7,6 +7,7 @@ import { useSheet } from '@/components/ui/useSheet';
 import { createStyleHook, MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
 
 import { useDevFlag } from '../devFlags';
+import { BillingSection } from './BillingSection';
 import { ModelModeSection } from './ModelModeSection';
 import { PushSection } from './PushSection';
 import { TestLoginSection } from './TestLoginSection';
@@ -43,6 +44,7 @@ export function DevMenu() {
         <View style={styles.sections}>
           <TestLoginSection closeMenu={sheet.close} />
           <ModelModeSection />
+          <BillingSection />
           <PermissionSection />
           <PushSection closeMenu={sheet.close} />
         </View>

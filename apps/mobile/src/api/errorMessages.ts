@@ -27,6 +27,11 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   photo_not_found: "We couldn't find that photo. Please add it again.",
   photo_too_large: 'That photo is too large. Please choose another.',
 
+  purchase_in_use: 'This subscription belongs to another Bellyleaf account. Sign in to that one.',
+  store_data_invalid: "We couldn't confirm that purchase with the store.",
+  store_not_configured: "We can't confirm purchases right now. Please try again later.",
+  store_unreachable: "We can't reach the store right now. Please try again soon.",
+
   model_refused: "The AI couldn't help with this one.",
   model_reply_malformed: "The AI's answer didn't make sense. Please try again.",
   model_timeout: 'The AI took too long to answer. Please try again.',

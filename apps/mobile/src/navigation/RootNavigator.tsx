@@ -8,6 +8,7 @@ import { LegalDocumentScreen } from '@/screens/legal/LegalDocumentScreen';
 import { AnalyzingScreen } from '@/screens/meal/AnalyzingScreen';
 import { ReviewMealScreen } from '@/screens/meal/ReviewMealScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { BlockedUsersScreen } from '@/screens/people/BlockedUsersScreen';
 import { EditProfileScreen } from '@/screens/people/EditProfileScreen';
 import { FollowListScreen } from '@/screens/people/FollowListScreen';
@@ -68,6 +69,11 @@ export function RootNavigator() {
             <Stack.Screen name="ComposePost" component={ComposePostScreen} />
             <Stack.Screen name="PostDetail" component={PostDetailScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </>

@@ -1,4 +1,5 @@
 import { useSessionRefresh } from '@/api/account';
+import { useBillingEvents } from '@/api/billing';
 import { useEvidenceKeysQuery } from '@/api/evidence';
 import { useIngredientCatalog } from '@/api/ingredients';
 import { useDailyReminder } from '@/hooks/useDailyReminder';
@@ -11,6 +12,7 @@ export function SignedInEffects() {
   useSyncRunner();
   useEventSocket();
   useDailyReminder();
+  useBillingEvents();
   // Loaded ahead of use, so that the first meal entered offline has suggestions.
   useIngredientCatalog();
   useEvidenceKeysQuery();

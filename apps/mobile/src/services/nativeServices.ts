@@ -9,7 +9,7 @@ import { nativeTokenStorage } from './nativeTokenStorage';
 import type { AppServices } from './types';
 
 /** The services that both entries use. Importing expo-notifications logs a warning in Expo Go. */
-export const nativeServices: Omit<AppServices, 'push'> = {
+export const nativeServices: Omit<AppServices, 'billing' | 'push'> = {
   tokenStorage: nativeTokenStorage,
   photoFiles: nativePhotoFiles,
   photoPicker: nativePhotoPicker,

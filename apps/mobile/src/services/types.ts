@@ -61,6 +61,23 @@ export interface PushService {
   setPrefs: (prefs: PushPrefs) => Promise<void>;
 }
 
+/** `pending` awaits the store's approval. `unconfirmed` is paid, but the server has not granted it. */
+export type BillingResult =
+  'success' | 'cancelled' | 'pending' | 'unconfirmed' | 'nothingToRestore';
+
+/** Acts for the signed-in user. `success` means that the server has granted Premium. */
+export interface BillingService {
+  /** Resolves to the monthly plan with its localized price, or to null if the store is unavailable. */
+  getPlan: () => Promise<{ price: string } | null>;
+  purchaseMonthly: () => Promise<BillingResult>;
+  restore: () => Promise<BillingResult>;
+  /**
+   * Sends unfinished purchases to the server, now and whenever the store reports one, and calls
+   * `listener` after each delivery. Returns the unsubscriber.
+   */
+  onChange: (listener: () => void) => () => void;
+}
+
 interface SystemSettingsService {
   openSettings: () => Promise<void>;
 }
@@ -76,6 +93,7 @@ export interface DateTimePickerProps {
 }
 
 export interface AppServices {
+  billing: BillingService;
   tokenStorage: TokenStorage;
   photoFiles: PhotoFileService;
   photoPicker: PhotoPickerService;

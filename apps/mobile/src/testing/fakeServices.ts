@@ -17,6 +17,12 @@ function createFakeTokenStorage(): TokenStorage {
 export function createFakeServices(overrides: Partial<AppServices> = {}): AppServices {
   let photoCount = 0;
   return {
+    billing: {
+      getPlan: jest.fn(async () => ({ price: '$4.99' })),
+      purchaseMonthly: jest.fn(async () => 'success' as const),
+      restore: jest.fn(async () => 'success' as const),
+      onChange: jest.fn(() => () => {}),
+    },
     tokenStorage: createFakeTokenStorage(),
     photoFiles: {
       savePhoto: jest.fn(async () => `photo-${++photoCount}.jpg`),

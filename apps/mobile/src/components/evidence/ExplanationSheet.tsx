@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useUsageQuery } from '@/api/usage';
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QuotaBadge } from '@/components/ui/QuotaBadge';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeferredAction } from '@/components/ui/useDeferredAction';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { spacing } from '@/theme';
 import { MEDICAL_DISCLAIMER } from '@/utils/disclaimer';
 
@@ -18,19 +19,30 @@ interface ExplanationSheetProps {
   onClose: () => void;
 }
 
-export function ExplanationSheet({ ingredient, onClose }: ExplanationSheetProps) {
-  const navigation = useNavigation();
+export function ExplanationSheet({
+  ingredient: selectedIngredient,
+  onClose,
+}: ExplanationSheetProps) {
+  const openPaywall = useOpenPaywall();
   const { deferAction, runDeferredAction } = useDeferredAction();
+  // Reopens the sheet after an upgrade, with the ingredient that the limit had blocked.
+  const [resumedIngredient, setResumedIngredient] = useState<typeof selectedIngredient>(null);
+  const ingredient = selectedIngredient ?? resumedIngredient;
 
-  function openPaywall() {
-    deferAction(() => navigation.navigate('Paywall'));
+  function closeSheet() {
+    setResumedIngredient(null);
     onClose();
+  }
+
+  function startUpgrade() {
+    deferAction(() => openPaywall(() => setResumedIngredient(ingredient)));
+    closeSheet();
   }
 
   return (
     <Sheet
       visible={ingredient !== null}
-      onClose={onClose}
+      onClose={closeSheet}
       onClosed={runDeferredAction}
       footer={<ExplanationFooter />}
     >
@@ -38,7 +50,7 @@ export function ExplanationSheet({ ingredient, onClose }: ExplanationSheetProps)
         <ExplanationContent
           name={ingredient.name}
           knownKey={ingredient.ingredientKey}
-          onUpgrade={openPaywall}
+          onUpgrade={startUpgrade}
         />
       )}
       {/* A long explanation fills the window and leaves no backdrop to press. */}
@@ -48,7 +60,7 @@ export function ExplanationSheet({ ingredient, onClose }: ExplanationSheetProps)
           label="Close explanation"
           variant="plain"
           color="textSecondary"
-          onPress={onClose}
+          onPress={closeSheet}
         />
       </View>
     </Sheet>

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useCurrentUser } from '@/api/account';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -21,6 +23,8 @@ function getDisabledReason(isOnline: boolean, remainingCount: number | undefined
 
 /** A button that uses one AI analysis. It states that cost, or why it is disabled. */
 export function AnalysisButton({ label, isPending = false, onPress }: AnalysisButtonProps) {
+  const navigation = useNavigation();
+  const { plan } = useCurrentUser();
   const remainingCount = useRemainingAnalysisCount();
   const disabledReason = getDisabledReason(useIsOnline(), remainingCount);
   const remainingText = remainingCount ? ` You have ${remainingCount} left today.` : '';
@@ -41,6 +45,15 @@ export function AnalysisButton({ label, isPending = false, onPress }: AnalysisBu
       <AppText variant="caption" align="center">
         {disabledReason ?? hint}
       </AppText>
+      {remainingCount === 0 && plan === 'free' && (
+        <Button
+          label="Get more with Premium"
+          variant="text"
+          size="compact"
+          color="brand"
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
     </View>
   );
 }

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useCurrentUser } from '@/api/account';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,10 +9,15 @@ interface AnalysisLimitSheetProps {
   sheet: ReturnType<typeof useSheet>;
   onManualEntry: () => void;
   onAddPhoto: () => void;
+  onUpgrade: () => void;
 }
 
-export function AnalysisLimitSheet({ sheet, onManualEntry, onAddPhoto }: AnalysisLimitSheetProps) {
-  const navigation = useNavigation();
+export function AnalysisLimitSheet({
+  sheet,
+  onManualEntry,
+  onAddPhoto,
+  onUpgrade,
+}: AnalysisLimitSheetProps) {
   const { plan } = useCurrentUser();
 
   return (
@@ -32,11 +35,7 @@ export function AnalysisLimitSheet({ sheet, onManualEntry, onAddPhoto }: Analysi
         </>
       }
     >
-      <LimitNotice
-        limitType="analyses"
-        plan={plan}
-        onUpgrade={() => sheet.close(() => navigation.navigate('Paywall'))}
-      />
+      <LimitNotice limitType="analyses" plan={plan} onUpgrade={() => sheet.close(onUpgrade)} />
       <AppText variant="bodySmall">A photo you add now can be analyzed another day.</AppText>
     </Sheet>
   );

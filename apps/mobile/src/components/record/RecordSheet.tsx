@@ -17,6 +17,7 @@ import { useSheet } from '@/components/ui/useSheet';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMealPhotoPicker } from '@/hooks/useMealPhotoPicker';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { type PickedPhoto, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
 import { useRecordSheet, useRecordSheetStore } from '@/hooks/useRecordSheet';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
@@ -41,9 +42,10 @@ export function RecordSheet() {
   const { openDraft, startManualMeal, startPhotoMeal, logMealAgain } = useStartMealDraft();
   const { pickMealPhoto, permissionSheetProps } = useMealPhotoPicker();
   const discardDraft = useDiscardDraft();
+  const openPaywall = useOpenPaywall();
 
   const { isOpen, date } = useRecordSheetStore();
-  const { closeRecordSheet } = useRecordSheet();
+  const { openRecordSheet, closeRecordSheet } = useRecordSheet();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const limitSheet = useSheet();
   const [selectedSource, setSelectedSource] = useState<PhotoSource>('camera');
@@ -123,6 +125,7 @@ export function RecordSheet() {
         sheet={limitSheet}
         onManualEntry={startManualEntry}
         onAddPhoto={() => void pickMealPhoto(selectedSource, handlePhoto)}
+        onUpgrade={() => openPaywall(() => openRecordSheet(date))}
       />
       <PhotoPermissionSheet {...permissionSheetProps} onManualEntry={startManualEntry} />
       <ConfirmSheet

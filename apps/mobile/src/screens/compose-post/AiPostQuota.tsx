@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@/api/account';
@@ -8,20 +7,13 @@ import { LimitNotice } from '@/components/ui/LimitNotice';
 import { QuotaBadge } from '@/components/ui/QuotaBadge';
 import { spacing } from '@/theme';
 
-export function AiPostQuota() {
-  const navigation = useNavigation();
+export function AiPostQuota({ onUpgrade }: { onUpgrade: () => void }) {
   const { plan } = useCurrentUser();
   const usage = useUsageQuery().data?.aiPosts;
   if (!usage) return null;
 
   if (getRemainingCount(usage) === 0) {
-    return (
-      <LimitNotice
-        limitType="aiPosts"
-        plan={plan}
-        onUpgrade={() => navigation.navigate('Paywall')}
-      />
-    );
+    return <LimitNotice limitType="aiPosts" plan={plan} onUpgrade={onUpgrade} />;
   }
   return (
     <View style={styles.row}>

@@ -12,6 +12,7 @@ import { triggerHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { usePostPreferencesStore } from '@/state/postPreferencesStore';
 import type { JournalMeal } from '@/state/syncQueue/types';
@@ -44,6 +45,7 @@ interface PostFormProps {
 
 export function PostForm({ meal, publishPost, onPublished }: PostFormProps) {
   const isOnline = useIsOnline();
+  const openPaywall = useOpenPaywall();
   const lastVisibility = usePostPreferencesStore((state) => state.visibility);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(postSchema),
@@ -85,7 +87,7 @@ export function PostForm({ meal, publishPost, onPublished }: PostFormProps) {
         </>
       }
     >
-      {meal.source === 'ai' && <AiPostQuota />}
+      {meal.source === 'ai' && <AiPostQuota onUpgrade={() => openPaywall(publishPost.reset)} />}
       <FormTextField
         control={control}
         name="caption"

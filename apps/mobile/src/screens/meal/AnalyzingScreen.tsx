@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useDraftAnalysis } from '@/hooks/useDraftAnalysis';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { applyAnalysis } from '@/state/mealDrafts/mealDraft';
 import { updateDraft, useDraft } from '@/state/mealDrafts/mealDraftStore';
@@ -28,6 +29,7 @@ export function AnalyzingScreen({ navigation, route }: RootStackScreenProps<'Ana
   const draft = useDraft(mealId);
   const analysis = draft?.analysis;
   const isOnline = useIsOnline();
+  const openPaywall = useOpenPaywall();
   const { plan } = useCurrentUser();
   const { mutate: analyzePhoto, error } = useDraftAnalysis(mealId);
   const isAtLimit = hasErrorCode(error, 'quota_exceeded');
@@ -43,6 +45,10 @@ export function AnalyzingScreen({ navigation, route }: RootStackScreenProps<'Ana
       navigation.replace('ReviewMeal', { mealId });
     }
   }, [analysis, mealId, navigation]);
+
+  function retryAnalysis() {
+    analyzePhoto(undefined, MUTATION_CALLBACKS);
+  }
 
   function startManualEntry() {
     updateDraft(mealId, () => ({ routeName: 'ReviewMeal' }));
@@ -71,7 +77,7 @@ export function AnalyzingScreen({ navigation, route }: RootStackScreenProps<'Ana
             <Button
               label="Retry"
               disabled={!isOnline}
-              onPress={() => analyzePhoto(undefined, MUTATION_CALLBACKS)}
+              onPress={retryAnalysis}
               style={styles.button}
             />
           )}
@@ -97,7 +103,7 @@ export function AnalyzingScreen({ navigation, route }: RootStackScreenProps<'Ana
         <LimitNotice
           limitType="analyses"
           plan={plan}
-          onUpgrade={() => navigation.navigate('Paywall')}
+          onUpgrade={() => openPaywall(retryAnalysis)}
         />
       )}
     </Screen>

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { useCurrentUser } from '@/api/account';
+import { useBillingMutation } from '@/api/billing';
+
+import { PaywallLayout } from './PaywallLayout';
+import { PurchasePanel } from './PurchasePanel';
+import { SubscriptionPanel } from './SubscriptionPanel';
+import { SuccessPanel } from './SuccessPanel';
+
+export function PaywallScreen() {
+  const isPremium = useCurrentUser().plan === 'premium';
+  const [wasPremium] = useState(isPremium);
+  const billingMutation = useBillingMutation();
+
+  // The plan also changes without the mutation, when the store approves a pending purchase.
+  if (billingMutation.data === 'success' || (isPremium && !wasPremium)) {
+    return (
+      <PaywallLayout title="Welcome to Premium" mascot="success">
+        <SuccessPanel />
+      </PaywallLayout>
+    );
+  }
+  if (isPremium) {
+    return (
+      <PaywallLayout title="You have Premium" mascot="success">
+        <SubscriptionPanel />
+      </PaywallLayout>
+    );
+  }
+  return (
+    <PaywallLayout title="See the whole picture" mascot="default">
+      <PurchasePanel billingMutation={billingMutation} />
+    </PaywallLayout>
+  );
+}
