@@ -83,6 +83,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /billing/app-store/notifications:
+    post:
+      operationId: receiveAppStoreNotification
+      description: Receives App Store Server Notifications V2.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppStoreNotification'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /billing/google-play/notifications:
+    post:
+      operationId: receiveGooglePlayNotification
+      description: Receives real-time developer notifications from an authenticated
+        Pub/Sub push.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GooglePlayNotification'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /billing/purchases:
+    post:
+      operationId: verifyPurchase
+      description: Verifies a new or restored purchase, and returns the user with
+        the resulting plan.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseInput'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /comments/{comment_id}:
     delete:
       operationId: deleteComment
@@ -1634,6 +1705,17 @@ components:
           format: uuid
       required:
       - photoKey
+    AppStoreNotification:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        signedPayload:
+          type: string
+      required:
+      - signedPayload
     AverageRange:
       type: object
       description: |-
@@ -2169,6 +2251,17 @@ components:
       - key
       - name
       - plant
+    GooglePlayNotification:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        message:
+          $ref: '#/components/schemas/PubSubMessage'
+      required:
+      - message
     GutRecord:
       type: object
       description: |-
@@ -3123,6 +3216,38 @@ components:
       required:
       - nextCursor
       - results
+    PubSubMessage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        messageId:
+          type: string
+        data:
+          type: string
+      required:
+      - data
+      - messageId
+    PurchaseInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        store:
+          $ref: '#/components/schemas/Store'
+        token:
+          type: string
+          description: The App Store's signed transaction, or Google Play's purchase
+            token.
+          maxLength: 16000
+          pattern: ^[!-~]+$
+      required:
+      - store
+      - token
     Quota:
       type: object
       description: |-
@@ -3394,6 +3519,11 @@ components:
       enum:
       - ai
       - manual
+      type: string
+    Store:
+      enum:
+      - appStore
+      - googlePlay
       type: string
     StudyDesign:
       enum:
