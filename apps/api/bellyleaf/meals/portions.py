@@ -1,6 +1,6 @@
 """Converts ingredient rows to weight ranges with nutrients."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from bellyleaf.ingredients.catalog import Nutrients
 from bellyleaf.meals.ingredient_rows import IngredientRow
@@ -57,9 +57,12 @@ def build_corrected_portion(row: IngredientRow, estimate: EstimatedIngredient) -
 
 
 def _select_nutrients(row: IngredientRow, estimate: EstimatedIngredient) -> Nutrients:
-    if row.food and row.food.nutrients:
-        return row.food.nutrients
-    return Nutrients(**estimate.per_100g.model_dump())
+    catalog_nutrients = row.food.nutrients if row.food else None
+    if catalog_nutrients is None:
+        return Nutrients(**estimate.per_100g.model_dump())
+    if catalog_nutrients.fiber is None:
+        return replace(catalog_nutrients, fiber=estimate.per_100g.fiber)
+    return catalog_nutrients
 
 
 def _convert_to_grams(row: IngredientRow) -> float | None:

@@ -12,6 +12,7 @@ from bellyleaf.meals.tests.support import (
     put_meal,
 )
 
+FOOD_WITHOUT_FIBER_FIGURE = "Tempeh"
 NUTRIENTS_WITHOUT_FIBER = {"kcal": 200, "protein": 10, "fat": 10, "carbs": 20, "fiber": None}
 
 
@@ -94,6 +95,18 @@ def test_analysis_prefers_catalog_figures_to_those_of_the_model(analyze_ingredie
     analysis = analyze_ingredients(build_estimated_ingredient("Apple", 100))
 
     assert analysis["nutrition"]["kcal"] == {"min": 36, "max": 68}
+
+
+def test_manual_row_without_a_catalog_fiber_figure_has_unknown_fiber(api_client):
+    estimate = calculate_nutrition(api_client, build_row(FOOD_WITHOUT_FIBER_FIGURE))
+
+    assert estimate["nutrition"]["fiber"] is None
+
+
+def test_analysis_takes_fiber_from_the_model_when_the_catalog_has_none(analyze_ingredients):
+    analysis = analyze_ingredients(build_estimated_ingredient(FOOD_WITHOUT_FIBER_FIGURE))
+
+    assert analysis["nutrition"]["fiber"] == {"min": 7, "max": 13}
 
 
 def test_unknown_fiber_is_null_and_not_zero(analyze_ingredients):
