@@ -36,7 +36,7 @@ export function NutritionCard({
   nutrition,
   coverage,
   isOutdated = false,
-  emptyMessage = 'Add ingredients with amounts to see ranges.',
+  emptyMessage = 'Add ingredients with their amounts.',
   children,
 }: NutritionCardProps) {
   const navigation = useNavigation();
@@ -76,7 +76,11 @@ export function NutritionCard({
           ))}
         </View>
       )}
-      {coverageText ? <AppText variant="bodySmall">{coverageText}</AppText> : null}
+      {coverageText ? (
+        <AppText variant="captionStrong" color="textSecondary" style={styles.coverage}>
+          {coverageText}
+        </AppText>
+      ) : null}
       {isOutdated && <Notice icon="warning" message={OUTDATED_MESSAGE} />}
       {children}
     </Card>
@@ -89,5 +93,6 @@ const styles = StyleSheet.create({
   summary: { flex: 1 },
   unit: { letterSpacing: 0 },
   sourcesButton: { marginVertical: -spacing.xs, marginRight: -spacing.sm },
+  coverage: { marginTop: -spacing.xs, paddingHorizontal: spacing.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -5,11 +5,12 @@ import type { Unit } from '@/api/generated';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { createStyleHook, MIN_TOUCH_TARGET, radius, typography, useTheme } from '@/theme';
+import { createStyleHook, MIN_TOUCH_TARGET, radius, spacing, typography, useTheme } from '@/theme';
 
 const MAX_FONT_SCALE = 1.4;
 const MAX_TEXT_LENGTH = 7;
 const DIGIT_WIDTH = 11;
+const UNIT_LABELS: Record<Unit, string> = { g: 'g', ml: 'ml', piece: 'pc', serving: 'serv' };
 
 interface AmountFieldProps extends TextInputProps {
   /** Identifies the row in the accessible names. */
@@ -54,9 +55,9 @@ export function AmountField({
         style={styles.unitButton}
       >
         <AppText variant="bodySmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {unit}
+          {UNIT_LABELS[unit]}
         </AppText>
-        <Icon name="chevronDown" size={16} color="textSecondary" />
+        <Icon name="chevronDown" size={14} color="textSecondary" />
       </PressableScale>
     </View>
   );
@@ -87,6 +88,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 5,
+    paddingHorizontal: spacing.xs,
   },
 }));

@@ -40,10 +40,11 @@ export function EstimateStatus({ isOutdated, haveRowsChanged }: EstimateStatusPr
 
 const useStyles = createStyleHook(({ colors }) => ({
   status: {
-    marginVertical: -spacing.xs,
+    marginTop: -spacing.xs,
     paddingVertical: 6,
     paddingLeft: spacing.md,
     borderRadius: radius.tile,
+    backgroundColor: colors.background,
   },
   outdated: { backgroundColor: colors.warningTint },
 }));

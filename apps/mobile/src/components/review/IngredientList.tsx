@@ -69,6 +69,6 @@ export const IngredientList = memo(function IngredientList(props: IngredientList
 });
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md },
+  card: { paddingLeft: 10, paddingRight: spacing.md },
   addButton: { marginTop: spacing.xs },
 });

@@ -18,7 +18,7 @@ import { UnitSheet } from './UnitSheet';
 import { useResolvedIngredient } from './useResolvedIngredient';
 
 // Below this width, divided by the font scale, the amount moves under the name.
-const MIN_SINGLE_LINE_WIDTH = 370;
+const MIN_SINGLE_LINE_WIDTH = 375;
 
 interface IngredientRowFieldsProps {
   control: Control<MealFormValues>;
@@ -127,7 +127,7 @@ export function IngredientRowFields({
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  texts: { flex: 1, paddingLeft: 10, paddingRight: 2 },
+  texts: { flex: 1, paddingLeft: spacing.sm },
   nameInput: { paddingTop: 11, paddingBottom: 11 },
   // The touch targets of the name and the button under it overlap, with the name on top.
   nameField: { zIndex: 1 },
