@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { spacing } from '@/theme';
+
+interface CountCardProps {
+  count: number;
+  label: string;
+  comparison: string;
+}
+
+export function CountCard({ count, label, comparison }: CountCardProps) {
+  return (
+    <Card accessible aria-label={`${count} ${label}. ${comparison}`} style={styles.card}>
+      <AppText variant="title" tabular>
+        {count}
+      </AppText>
+      <AppText variant="bodySmallStrong">{label}</AppText>
+      <AppText variant="caption" style={styles.comparison}>
+        {comparison}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  comparison: { marginTop: spacing.xs },
+});

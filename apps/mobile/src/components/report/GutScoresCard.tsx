@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import type { GutScores } from '@/api/generated';
+import { AppText } from '@/components/ui/AppText';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { ReportPeriod } from '@/utils/reportPeriods';
+import { formatScore } from '@/utils/reports';
+import { formatCount } from '@/utils/text';
+
+import { ScoreChart } from './charts/ScoreChart';
+import { ReportCard } from './ReportCard';
+
+const SCALE_OPTIONS = [
+  { value: 'comfort', label: 'Comfort' },
+  { value: 'bloating', label: 'Bloating' },
+  { value: 'stoolForm', label: 'Stool' },
+] as const;
+
+const SCALES = {
+  comfort: { name: 'Comfort', ticks: [1, 3, 5], legend: '1 is very bad, 5 is great.' },
+  bloating: { name: 'Bloating', ticks: [0, 1, 2, 3], legend: '0 is none, 3 is strong.' },
+  stoolForm: {
+    name: 'Stool form',
+    ticks: [1, 4, 7],
+    legend: '1 is hard, 4 is smooth, 7 is watery.',
+  },
+};
+
+export function GutScoresCard({ scores, period }: { scores: GutScores; period: ReportPeriod }) {
+  const [scaleKey, setScaleKey] = useState<keyof GutScores>('comfort');
+  const { name, ticks, legend } = SCALES[scaleKey];
+  const { average, days } = scores[scaleKey];
+  const description =
+    average === null
+      ? `No ${name.toLowerCase()} recorded in this ${period.unit}.`
+      : `${name} averaged ${formatScore(average)} over ${formatCount(days.length, 'recorded day')}. ${legend}`;
+
+  return (
+    <ReportCard title="Gut scores" isPrivate>
+      <SegmentedControl
+        label="Gut score"
+        options={SCALE_OPTIONS}
+        value={scaleKey}
+        onChange={setScaleKey}
+      />
+      {days.length > 0 && (
+        <ScoreChart
+          label={`${name} by day. ${description}`}
+          period={period}
+          scores={days}
+          ticks={ticks}
+        />
+      )}
+      <AppText variant={days.length > 0 ? 'caption' : 'bodySmall'}>{description}</AppText>
+    </ReportCard>
+  );
+}
