@@ -10,6 +10,7 @@ import { useCurrentUser } from '@/api/account';
 import { gutRecordResource } from '@/api/gutRecords';
 import { mealResource } from '@/api/meals';
 import { postKeys } from '@/api/postCache';
+import { reportKeys } from '@/api/reports';
 import { createSyncTransport } from '@/api/syncTransport';
 import { usageQueryKey } from '@/api/usage';
 import { useServices } from '@/services';
@@ -32,6 +33,7 @@ function invalidateChangedQueries(queryClient: QueryClient, { type }: SyncOperat
     deleteGutRecord: [gutRecordResource.queryKey],
   }[type];
   queryKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+  void queryClient.invalidateQueries({ queryKey: reportKeys.all });
 }
 
 /** Runs the signed-in account's sync queue. Mount it once. */

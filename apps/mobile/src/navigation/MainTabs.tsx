@@ -5,6 +5,7 @@ import { useRecordSheet } from '@/hooks/useRecordSheet';
 import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { LogScreen } from '@/screens/journal/LogScreen';
 import { ProfileScreen } from '@/screens/people/ProfileScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 
 import { usePostLinkNavigation } from './postLinks';
 import { TabBar } from './TabBar';
@@ -34,6 +35,7 @@ export function MainTabs() {
       >
         <Tab.Screen name="Feed" component={FeedScreen} />
         <Tab.Screen name="Log" component={LogScreen} />
+        <Tab.Screen name="Reports" component={ReportsScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
       <RecordSheet />
