@@ -3,6 +3,30 @@ info:
   title: Bellyleaf API
   version: 1.0.0
 paths:
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppleSignInInput'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResponse'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/email/request:
     post:
       operationId: requestEmailCode
@@ -166,6 +190,28 @@ paths:
         required: true
       tags:
       - comments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /content-reports:
+    post:
+      operationId: createContentReport
+      tags:
+      - content-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContentReportInput'
+        required: true
       security:
       - tokenAuth: []
       responses:
@@ -932,6 +978,78 @@ paths:
                 type: string
                 format: binary
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /moderation/content-reports:
+    get:
+      operationId: listOpenContentReports
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - moderation
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContentReportPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /moderation/content-reports/{report_id}/dismiss:
+    post:
+      operationId: dismissContentReport
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /moderation/content-reports/{report_id}/hide:
+    post:
+      operationId: hideReportTarget
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1716,6 +1834,31 @@ components:
           type: string
       required:
       - signedPayload
+    AppleSignInInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        identityToken:
+          type: string
+          maxLength: 4096
+        authorizationCode:
+          type: string
+          maxLength: 4096
+        nonce:
+          type: string
+          description: The value whose SHA-256 was given to Apple.
+          maxLength: 4096
+        fullName:
+          type: string
+          default: ''
+          maxLength: 4096
+      required:
+      - authorizationCode
+      - identityToken
+      - nonce
     AverageRange:
       type: object
       description: |-
@@ -1858,6 +2001,79 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Comment'
+      required:
+      - nextCursor
+      - results
+    ContentReport:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        targetType:
+          $ref: '#/components/schemas/ReportTargetType'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        note:
+          type: string
+        id:
+          type: string
+          format: uuid
+        target:
+          allOf:
+          - $ref: '#/components/schemas/ReportTarget'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - note
+      - reason
+      - target
+      - targetId
+      - targetType
+    ContentReportInput:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        targetType:
+          $ref: '#/components/schemas/ReportTargetType'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        note:
+          type: string
+          nullable: true
+          maxLength: 300
+      required:
+      - reason
+      - targetId
+      - targetType
+    ContentReportPage:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentReport'
       required:
       - nextCursor
       - results
@@ -3134,6 +3350,9 @@ components:
         isFollower:
           type: boolean
           description: This user follows the caller.
+        isHidden:
+          type: boolean
+          description: Only the user can load a hidden profile.
         postCount:
           type: integer
         followerCount:
@@ -3149,6 +3368,7 @@ components:
       - id
       - isFollower
       - isFollowing
+      - isHidden
       - postCount
     ProfileInput:
       type: object
@@ -3352,6 +3572,13 @@ components:
       - mealType
       - photoKey
       - timezoneOffset
+    ReportReason:
+      enum:
+      - spam
+      - harassment
+      - harmful_health_claim
+      - other
+      type: string
     ReportSummary:
       type: object
       description: |-
@@ -3418,6 +3645,41 @@ components:
       - startDate
       - unestimatedMealCount
       - weeklyPlantCount
+    ReportTarget:
+      type: object
+      description: |-
+        Exposes snake_case fields under camelCase names.
+
+        `validate_<field>` methods do not match the renamed fields; pass `validators=` instead.
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        photoKey:
+          type: string
+          format: uuid
+          nullable: true
+          description: The photo of a post or the avatar of a reported user.
+        text:
+          type: string
+          description: The caption of a post or the body of a comment.
+        dishName:
+          type: string
+        ingredientNames:
+          type: array
+          items:
+            type: string
+      required:
+      - dishName
+      - ingredientNames
+      - photoKey
+      - text
+      - user
+    ReportTargetType:
+      enum:
+      - post
+      - comment
+      - user
+      type: string
     ReportTotals:
       type: object
       description: |-

@@ -5,7 +5,7 @@ from pathlib import Path
 
 import environ
 
-from dev.ports import FAKE_MODEL_PORT, SMTP_SINK_PORT
+from dev.ports import API_PORT, FAKE_MODEL_PORT, SMTP_SINK_PORT
 
 # Read first, so that a value in .env takes precedence over the defaults below.
 environ.Env.read_env(Path(__file__).resolve().parent.parent / ".env")
@@ -25,6 +25,10 @@ ROOT_URLCONF = "dev.urls"
 INSTALLED_APPS += ["corsheaders", "dev"]
 SECURE_SSL_REDIRECT = False
 THROTTLE_RATES["sign_in"] = None
+
+if not APPLE_CLIENT_ID:
+    APPLE_CLIENT_ID = "app.bellyleaf.dev"
+    APPLE_KEYS_URL = f"http://127.0.0.1:{API_PORT}/dev/apple/keys"
 
 # The browser preview has another origin than the API.
 MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")

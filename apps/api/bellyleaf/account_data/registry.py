@@ -4,11 +4,19 @@ from dataclasses import dataclass
 
 from django.db.models import Model
 
-from bellyleaf.accounts.models import Session, SignInCode, User, UserSearchWord
+from bellyleaf.accounts.models import (
+    AppleNonce,
+    AppleRefreshToken,
+    Session,
+    SignInCode,
+    User,
+    UserSearchWord,
+)
 from bellyleaf.billing.models import ProcessedNotification, StoreTransaction
 from bellyleaf.evidence.models import Citation, EvidenceEntry, EvidenceIngredient, Explanation
 from bellyleaf.gut_records.models import GutRecord, GutRecordTombstone
 from bellyleaf.meals.models import Analysis, Ingredient, MealLog, MealTombstone
+from bellyleaf.moderation.models import ContentReport
 from bellyleaf.notifications.models import Notification, NotificationPrefs
 from bellyleaf.photo_storage.models import Photo
 from bellyleaf.posts.models import (
@@ -38,6 +46,7 @@ class UserTable:
 
 # In purge order. A table comes before those that it refers to, which keeps each cascade small.
 USER_TABLES = [
+    UserTable(ContentReport, ["reporter", "target_user"], export_key=None),
     UserTable(PostNotification, ["post__author"], export_key=None),
     UserTable(Notification, ["recipient", "actor"], export_key=None),
     UserTable(NotificationPrefs, ["user"], export_key="preferences"),
@@ -59,6 +68,8 @@ USER_TABLES = [
     UserTable(UsageCounter, ["user"], export_key=None),
     # These rows stay. Deleting the user sets their foreign key to null.
     UserTable(StoreTransaction, [], export_key=None),
+    # This row loses its user too. The purge task then revokes the token and deletes the row.
+    UserTable(AppleRefreshToken, [], export_key=None),
     UserTable(Session, ["user"], export_key=None),
     UserTable(UserSearchWord, ["user"], export_key=None),
 ]
@@ -67,6 +78,7 @@ USER_TABLES = [
 EXPLICITLY_DELETED_MODELS = [Photo, SignInCode, User]
 
 MODELS_WITHOUT_USER_DATA = [
+    AppleNonce,
     Citation,
     EvidenceEntry,
     EvidenceIngredient,

@@ -18,6 +18,15 @@ class EmailDeliveryError(ApiError):
     default_code = "email_delivery_failed"
 
 
+class InvalidAppleTokenError(ApiError):
+    default_code = "apple_token_invalid"
+
+
+class AppleUnavailableError(ApiError):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "apple_unavailable"
+
+
 class HandleTakenError(ApiError):
     status_code = status.HTTP_409_CONFLICT
     default_code = "handle_taken"

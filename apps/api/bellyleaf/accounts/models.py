@@ -79,3 +79,18 @@ class SignInCode(BaseModel):
     email = models.EmailField(db_index=True)
     code_hash = models.CharField(max_length=64)
     attempt_count = models.PositiveSmallIntegerField(default=0)
+
+
+class AppleNonce(models.Model):
+    """The nonce claim of an accepted identity token, kept until that token expires."""
+
+    nonce_hash = models.CharField(max_length=64, primary_key=True)
+    expires_at = models.DateTimeField()
+
+
+class AppleRefreshToken(models.Model):
+    """The purge of `user` sets it to null, which marks the token for revocation."""
+
+    user = models.OneToOneField(User, models.SET_NULL, null=True, related_name="+")
+    value = models.TextField()
+    failure_count = models.PositiveSmallIntegerField(default=0)

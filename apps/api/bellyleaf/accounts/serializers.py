@@ -13,6 +13,7 @@ from bellyleaf.accounts.sign_in_codes import CODE_LENGTH
 from bellyleaf.common.serializers import CamelCaseSerializer
 
 MAX_EMAIL_LENGTH = 254
+MAX_APPLE_FIELD_LENGTH = 4096
 
 
 class LowercaseEmailField(serializers.EmailField):
@@ -36,6 +37,17 @@ class EmailCodeRequestSerializer(CamelCaseSerializer):
 
 class EmailCodeVerificationSerializer(EmailCodeRequestSerializer):
     code = CodeField(rf"^[0-9]{{{CODE_LENGTH}}}$")
+
+
+class AppleSignInInputSerializer(CamelCaseSerializer):
+    identity_token = serializers.CharField(max_length=MAX_APPLE_FIELD_LENGTH)
+    authorization_code = serializers.CharField(max_length=MAX_APPLE_FIELD_LENGTH)
+    nonce = serializers.CharField(
+        max_length=MAX_APPLE_FIELD_LENGTH, help_text="The value whose SHA-256 was given to Apple."
+    )
+    full_name = serializers.CharField(
+        max_length=MAX_APPLE_FIELD_LENGTH, allow_blank=True, default=""
+    )
 
 
 class ProfileInputSerializer(CamelCaseSerializer):

@@ -3,6 +3,7 @@ from django.urls import path
 from bellyleaf.accounts import views
 
 urlpatterns = [
+    path("auth/apple", views.AppleSignInView.as_view()),
     path("auth/email/request", views.EmailCodeRequestView.as_view()),
     path("auth/email/verify", views.EmailCodeVerificationView.as_view()),
     path("auth/refresh", views.SessionRefreshView.as_view()),

@@ -5,9 +5,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from bellyleaf.accounts.apple.sign_in import sign_in_with_apple
 from bellyleaf.accounts.authentication import get_request_session, get_request_user
 from bellyleaf.accounts.models import Session, User
 from bellyleaf.accounts.serializers import (
+    AppleSignInInputSerializer,
     CurrentUserSerializer,
     EmailCodeRequestSerializer,
     EmailCodeVerificationSerializer,
@@ -52,6 +54,17 @@ class EmailCodeVerificationView(SignInView):
     )
     def post(self, request: Request) -> Response:
         user = verify_sign_in_code(**validate_input(EmailCodeVerificationSerializer, request.data))
+        return create_sign_in_response(user)
+
+
+class AppleSignInView(SignInView):
+    @extend_schema(
+        operation_id="signInWithApple",
+        request=AppleSignInInputSerializer,
+        responses=SignInResponseSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        user = sign_in_with_apple(**validate_input(AppleSignInInputSerializer, request.data))
         return create_sign_in_response(user)
 
 

@@ -3,7 +3,8 @@ from uuid import UUID
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 
-from bellyleaf.accounts.models import User
+from bellyleaf.accounts.models import Role, User
+from bellyleaf.moderation.selectors import has_open_report
 from bellyleaf.photo_storage.models import Photo
 from bellyleaf.posts.selectors import get_visible_posts
 from bellyleaf.relationships.selectors import get_visible_users
@@ -21,4 +22,5 @@ def _can_view_photo(viewer: User, photo: Photo) -> bool:
         photo.owner_id == viewer.id
         or get_visible_posts(viewer).filter(photo=photo).exists()
         or get_visible_users(viewer).filter(avatar=photo).exists()
+        or (viewer.role == Role.MODERATOR and has_open_report(photo))
     )

@@ -27,6 +27,7 @@ class ProfileSummary:
 @dataclass(frozen=True)
 class Profile(ProfileSummary):
     is_follower: bool
+    is_hidden: bool
     post_count: int
     follower_count: int
     following_count: int
@@ -39,6 +40,7 @@ def get_profile(viewer: User, user_id: UUID) -> Profile:
     return Profile(
         **asdict(summary),
         is_follower=user.outgoing_follows.filter(followee=viewer).exists(),
+        is_hidden=user.hidden_at is not None,
         post_count=get_visible_posts(viewer).filter(author=user).count(),
         follower_count=_filter_incoming_follows(user, visible_users).count(),
         following_count=_filter_outgoing_follows(user, visible_users).count(),

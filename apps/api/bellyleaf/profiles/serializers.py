@@ -10,6 +10,7 @@ class ProfileSummarySerializer(UserSummarySerializer):
 
 class ProfileSerializer(ProfileSummarySerializer):
     is_follower = serializers.BooleanField(help_text="This user follows the caller.")
+    is_hidden = serializers.BooleanField(help_text="Only the user can load a hidden profile.")
     post_count = serializers.IntegerField()
     follower_count = serializers.IntegerField()
     following_count = serializers.IntegerField()

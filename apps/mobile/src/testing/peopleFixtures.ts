@@ -13,6 +13,7 @@ export function createTestProfile(overrides: Partial<Profile> = {}): Profile {
     avatarKey: null,
     isFollowing: false,
     isFollower: false,
+    isHidden: false,
     postCount: 3,
     followerCount: 10,
     followingCount: 5,

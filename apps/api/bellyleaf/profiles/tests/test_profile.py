@@ -22,6 +22,7 @@ def test_profile_has_only_public_fields(api_client):
         "avatarKey": None,
         "isFollowing": False,
         "isFollower": False,
+        "isHidden": False,
         "postCount": 0,
         "followerCount": 0,
         "followingCount": 0,

@@ -7,6 +7,7 @@ from django.db import transaction
 from bellyleaf.accounts.models import User
 from dev.logins import get_login_user
 from dev.seed.community import seed_community
+from dev.seed.content_reports import seed_content_reports
 from dev.seed.diaries import seed_diary
 
 
@@ -19,5 +20,6 @@ class Command(BaseCommand):
             return
         now = datetime.now().astimezone()
         seed_community(now)
+        seed_content_reports(now)
         seed_diary(get_login_user("free"), now)
         seed_diary(get_login_user("premium"), now)
