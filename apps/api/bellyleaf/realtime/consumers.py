@@ -25,6 +25,7 @@ from bellyleaf.realtime.selectors import (
     is_post_author,
 )
 
+SOCKET_PATH = "/ws"
 AUTHENTICATION_TIMEOUT_SECONDS = 5.0
 SESSION_CHECK_INTERVAL_SECONDS = 300.0
 
@@ -40,7 +41,10 @@ class EventConsumer(AsyncWebsocketConsumer):
 
     async def connect(self) -> None:
         self._timer = self._create_timer(AUTHENTICATION_TIMEOUT_SECONDS)
-        await self.accept()
+        if self.scope["path"] == SOCKET_PATH:
+            await self.accept()
+        else:
+            await self.close()
 
     async def disconnect(self, code: int) -> None:
         self._timer.cancel()
