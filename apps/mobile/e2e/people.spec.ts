@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { expect, goOffline, goOnline, test } from './support';
-import { followAccount, goBack, openProfile, searchFor } from './support/people';
+import { followAccount, goBack, openBlockedUsers, openProfile, searchFor } from './support/people';
 import { createComment, createPost } from './support/posts';
 
 /** Call before the app starts. Resolves when its socket receives an event of `type`. */
@@ -175,6 +175,27 @@ test('blocking from a profile removes the user from search and the feed', async 
   await goBack(page);
   await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
   await expect(page.getByText(post.dishName)).toBeHidden();
+});
+
+test("unblocking restores the user's posts in the feed", async ({
+  page,
+  account,
+  createAccount,
+  openApp,
+}) => {
+  const author = await createAccount();
+  const post = await createPost(author, { dishName: `Curry ${createUniqueWord()}` });
+  await account.api.put(`/users/${author.user.id}/block`);
+  await openApp(account);
+  await openBlockedUsers(page);
+
+  await page.getByRole('button', { name: 'Unblock' }).click();
+
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await goBack(page);
+  await goBack(page);
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await expect(page.getByText(post.dishName)).toBeVisible();
 });
 
 test('search finds a person regardless of case and accents', async ({

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Notification, NotificationPage } from '@/api/generated';
 
 import { captureScreen, expect, goOffline, test } from '../support';
-import { followAccount, goBack, openProfile, searchFor } from '../support/people';
+import { followAccount, goBack, openBlockedUsers, openProfile, searchFor } from '../support/people';
 import { createComment, createPost } from '../support/posts';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
@@ -119,6 +119,18 @@ test('inbox', async ({ page, apiUrl, getSeedAccount, openApp }) => {
   });
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureWhenVisible(page, 'Time to record a meal', 'inbox');
+});
+
+test('blocked users', async ({ page, account, createAccount, openApp }) => {
+  for (const displayName of ['Theo', LONG_NAME]) {
+    await account.api.put(`/users/${(await createAccount({ displayName })).user.id}/block`);
+  }
+  await openApp(account);
+  await openBlockedUsers(page);
+  await captureWhenVisible(page, LONG_NAME, 'blocked-users');
+  await page.getByRole('button', { name: 'Unblock Theo' }).click();
+  await page.getByRole('button', { name: `Unblock ${LONG_NAME}` }).click();
+  await captureWhenVisible(page, 'Nobody is blocked', 'blocked-users-empty');
 });
 
 test('search', async ({ page, getSeedAccount, openApp }) => {

@@ -17,6 +17,12 @@ export async function openProfile(page: Page, { user }: Account): Promise<void> 
   await page.getByRole('link', { name: `${user.displayName}, @${user.handle}` }).click();
 }
 
+export async function openBlockedUsers(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Blocked users' }).click();
+}
+
 export async function goBack(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 }

@@ -39,7 +39,9 @@ export function ExampleSearches({ onSelect }: { onSelect: (text: string) => void
             style={styles.tile}
           >
             <FoodIcon name={icon} size={48} />
-            <AppText variant="bodySmallStrong">{text}</AppText>
+            <AppText variant="bodySmallStrong" numberOfLines={1} adjustsFontSizeToFit>
+              {text}
+            </AppText>
           </PressableScale>
         ))}
       </View>
@@ -52,7 +54,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.sm,
