@@ -12,7 +12,7 @@ const MODE_STORAGE_KEY = 'dev-billing-mode';
 const STORE_DELAY_MS = 600;
 
 const modeSchema = z.enum(['success', 'cancel', 'failure', 'pending', 'unavailable']);
-type BillingMode = z.infer<typeof modeSchema>;
+export type BillingMode = z.infer<typeof modeSchema>;
 
 const listeners = new Set<() => void>();
 

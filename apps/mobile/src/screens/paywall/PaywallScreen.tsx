@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useCurrentUser } from '@/api/account';
 import { useBillingMutation } from '@/api/billing';
+import { useIsPremium } from '@/hooks/useIsPremium';
 
 import { PaywallLayout } from './PaywallLayout';
 import { PurchasePanel } from './PurchasePanel';
@@ -9,7 +9,7 @@ import { SubscriptionPanel } from './SubscriptionPanel';
 import { SuccessPanel } from './SuccessPanel';
 
 export function PaywallScreen() {
-  const isPremium = useCurrentUser().plan === 'premium';
+  const isPremium = useIsPremium();
   const [wasPremium] = useState(isPremium);
   const billingMutation = useBillingMutation();
 
