@@ -1,4 +1,4 @@
-"""Production settings. Start-up fails when a required environment variable is missing."""
+"""Production settings. Start-up fails when a required environment variable is missing or empty."""
 
 from pathlib import Path
 from typing import Any
@@ -6,13 +6,25 @@ from typing import Any
 import django_stubs_ext
 import environ
 from celery.schedules import crontab
+from django.core.exceptions import ImproperlyConfigured
 
 django_stubs_ext.monkeypatch()
 
 BASE_DIRECTORY = Path(__file__).resolve().parent.parent
 
+REQUIRED_VARIABLES = [
+    "ALLOWED_HOSTS",
+    "EMAIL_URL",
+    "MODEL_ENDPOINT_URL",
+    "MODEL_NAME",
+    "SECRET_KEY",
+]
+
 env = environ.Env()
 env.read_env(BASE_DIRECTORY / ".env")
+
+if _empty_names := [name for name in REQUIRED_VARIABLES if not env.str(name, default="").strip()]:
+    raise ImproperlyConfigured(f"Set the environment variables {', '.join(_empty_names)}.")
 
 SECRET_KEY: str = env.str("SECRET_KEY")
 ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS")
@@ -44,6 +56,7 @@ INSTALLED_APPS = [
     "bellyleaf.relationships",
 ]
 MIDDLEWARE = [
+    "bellyleaf.common.middleware.NoStoreMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -71,18 +84,20 @@ CSRF_COOKIE_SECURE = True
 DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=str(BASE_DIRECTORY / ".data")))
 DATA_DIRECTORY.mkdir(mode=0o700, parents=True, exist_ok=True)
 
-DATABASES: dict[str, dict[str, Any]] = {
-    "default": {
-        "ENGINE": "django.db.backends.sqlite3",
-        "NAME": DATA_DIRECTORY / "bellyleaf.sqlite3",
-        "OPTIONS": {
-            # A deferred transaction fails without waiting when it upgrades to a write lock.
-            "transaction_mode": "IMMEDIATE",
-            "timeout": 20,
-            "init_command": "PRAGMA journal_mode=WAL",
-        },
+SQLITE_ENGINE = "django.db.backends.sqlite3"
+DATABASE_URL: str = env.str("DATABASE_URL", default="")
+DATABASES: dict[str, dict[str, Any]]
+if DATABASE_URL:
+    DATABASES = {"default": env.db_url_config(DATABASE_URL)}
+else:
+    DATABASES = {"default": {"ENGINE": SQLITE_ENGINE, "NAME": DATA_DIRECTORY / "bellyleaf.sqlite3"}}
+if DATABASES["default"]["ENGINE"] == SQLITE_ENGINE:
+    DATABASES["default"]["OPTIONS"] = {
+        # A deferred transaction fails without waiting when it upgrades to a write lock.
+        "transaction_mode": "IMMEDIATE",
+        "timeout": 20,
+        "init_command": "PRAGMA journal_mode=WAL",
     }
-}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 MEDIA_ROOT = DATA_DIRECTORY / "photos"
 
@@ -191,7 +206,7 @@ REST_FRAMEWORK = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "bellyleaf.common.error_handlers.handle_api_exception",
-    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
+    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=1),
     "NON_FIELD_ERRORS_KEY": "nonFieldErrors",
     "URL_FORMAT_OVERRIDE": None,
 }
@@ -214,10 +229,18 @@ SPECTACULAR_SETTINGS = {
     ],
 }
 
+# Logging
+
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "formatters": {
+        "default": {
+            "class": "bellyleaf.common.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django": {"level": "WARNING"}},

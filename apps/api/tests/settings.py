@@ -16,6 +16,7 @@ os.environ.update(
     MODEL_NAME="test-model",
     MODEL_API_KEY="",
     DATA_DIRECTORY=_data_directory,
+    DATABASE_URL="",
     REDIS_URL="",
     TRUSTED_PROXY_COUNT="0",
     APPLE_CLIENT_ID="",
