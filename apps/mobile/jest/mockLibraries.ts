@@ -24,8 +24,10 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
-// The mock that expo-crypto ships returns the same value from every `randomUUID` call.
+// The mock that expo-crypto ships returns the same value from every call.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
+  digestStringAsync: async (algorithm: string, text: string) =>
+    jest.requireActual('node:crypto').createHash(algorithm).update(text).digest('hex'),
 }));

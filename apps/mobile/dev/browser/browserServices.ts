@@ -2,6 +2,7 @@ import { showSuccessToast } from '@/components/ui/toasts';
 import type { AppServices, SharingService, TokenStorage } from '@/services';
 
 import { setDevFlag } from '../devFlags';
+import { browserAppleSignIn } from './browserAppleSignIn';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserPhotoFiles } from './browserPhotoFiles';
 
@@ -38,6 +39,7 @@ async function openSettings(): Promise<void> {
 }
 
 export const browserServices = {
+  appleSignIn: browserAppleSignIn,
   tokenStorage,
   photoFiles: browserPhotoFiles,
   sharing,

@@ -43,6 +43,8 @@ function createBackendConfig(workerIndex: number) {
       MODEL_ENDPOINT_URL: `http://127.0.0.1:${modelPort}/v1`,
       EMAIL_URL: `smtp://127.0.0.1:${smtpPort}`,
       REDIS_URL: '',
+      APPLE_CLIENT_ID: '',
+      APPLE_PRIVATE_KEY_PATH: '',
     },
   };
 }

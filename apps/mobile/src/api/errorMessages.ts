@@ -14,6 +14,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   request_too_large: "That's too large to send.",
   validation_error: "Some details don't look right. Please check them and try again.",
 
+  apple_token_invalid: "We couldn't confirm your Apple sign-in. Try again or use your email.",
+  apple_unavailable: "Apple sign-in isn't available right now. Please use your email.",
   code_expired: 'That code has expired. Request a new one.',
   code_invalid: "That code isn't right. Check it and try again.",
   email_delivery_failed: "We couldn't send the email. Check the address and try again.",

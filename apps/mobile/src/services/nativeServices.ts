@@ -2,6 +2,7 @@ import { Linking, Platform } from 'react-native';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
+import { nativeAppleSignIn } from './nativeAppleSignIn';
 import { nativePhotoFiles } from './nativePhotoFiles';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeSharing } from './nativeSharing';
@@ -10,6 +11,7 @@ import type { AppServices } from './types';
 
 /** The services that both entries use. Importing expo-notifications logs a warning in Expo Go. */
 export const nativeServices: Omit<AppServices, 'billing' | 'push'> = {
+  appleSignIn: Platform.OS === 'ios' ? nativeAppleSignIn : null,
   tokenStorage: nativeTokenStorage,
   photoFiles: nativePhotoFiles,
   photoPicker: nativePhotoPicker,

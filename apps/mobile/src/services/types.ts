@@ -78,6 +78,19 @@ export interface BillingService {
   onChange: (listener: () => void) => () => void;
 }
 
+export interface AppleCredential {
+  identityToken: string;
+  authorizationCode: string;
+  /** Empty unless this is the first time that the user authorizes the app. */
+  fullName: string;
+}
+
+export interface AppleSignInService {
+  Button: ComponentType<{ onPress: () => void }>;
+  /** `nonceHash` becomes the token's `nonce` claim. Returns null when the user cancels. */
+  requestCredential: (nonceHash: string) => Promise<AppleCredential | null>;
+}
+
 interface SystemSettingsService {
   openSettings: () => Promise<void>;
 }
@@ -93,6 +106,8 @@ export interface DateTimePickerProps {
 }
 
 export interface AppServices {
+  /** Null on Android. */
+  appleSignIn: AppleSignInService | null;
   billing: BillingService;
   tokenStorage: TokenStorage;
   photoFiles: PhotoFileService;

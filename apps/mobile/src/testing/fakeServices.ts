@@ -23,6 +23,7 @@ export function createFakeServices(overrides: Partial<AppServices> = {}): AppSer
       restore: jest.fn(async () => 'success' as const),
       onChange: jest.fn(() => () => {}),
     },
+    appleSignIn: null,
     tokenStorage: createFakeTokenStorage(),
     photoFiles: {
       savePhoto: jest.fn(async () => `photo-${++photoCount}.jpg`),

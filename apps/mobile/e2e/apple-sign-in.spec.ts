@@ -1,0 +1,36 @@
+import { expect, restartApp, test } from './support';
+import { clickButton } from './support/posts';
+import { submitProfile } from './support/signIn';
+
+test("a first Apple sign-in prefills Profile setup with Apple's name", async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+
+  await clickButton(page, 'Continue with Apple');
+
+  await expect(page.getByLabel('Display name')).toHaveValue('Robin Park');
+});
+
+test('a second Apple sign-in opens the same account', async ({ page, openApp }) => {
+  await openApp();
+  await clickButton(page, 'Continue with Apple');
+  await submitProfile(page);
+  await page.getByRole('tab', { name: 'Profile' }).waitFor();
+  await page.evaluate(() => localStorage.removeItem('session-token'));
+  await restartApp(page);
+
+  await clickButton(page, 'Continue with Apple');
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByRole('heading', { name: 'Sam Rivera' })).toBeVisible();
+});
+
+test('Welcome fits a 320 by 568 screen with the Apple button', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp();
+
+  await expect(page.getByRole('link', { name: 'Privacy' })).toBeInViewport({ ratio: 1 });
+});
