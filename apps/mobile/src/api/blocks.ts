@@ -19,7 +19,7 @@ import { profileKeys, removeCachedProfile } from './profileCache';
 
 const blockedUsersQueryKey = ['blockedUsers'];
 
-function invalidateSocialQueries(queryClient: QueryClient): void {
+export function invalidateSocialQueries(queryClient: QueryClient): void {
   const queryKeys = [blockedUsersQueryKey, notificationKeys.all, postKeys.all, profileKeys.all];
   queryKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
 }

@@ -7,6 +7,7 @@ import { MealDetailScreen } from '@/screens/journal/MealDetailScreen';
 import { LegalDocumentScreen } from '@/screens/legal/LegalDocumentScreen';
 import { AnalyzingScreen } from '@/screens/meal/AnalyzingScreen';
 import { ReviewMealScreen } from '@/screens/meal/ReviewMealScreen';
+import { ModerationQueueScreen } from '@/screens/moderation/ModerationQueueScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { BlockedUsersScreen } from '@/screens/people/BlockedUsersScreen';
@@ -39,6 +40,7 @@ function getAccountStatus(session: Session | null) {
 
 export function RootNavigator() {
   const accountStatus = useSessionStore((state) => getAccountStatus(state.session));
+  const isModerator = useSessionStore((state) => state.session?.user.role === 'moderator');
   const theme = useNavigationTheme();
 
   return (
@@ -76,6 +78,9 @@ export function RootNavigator() {
             />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            {isModerator && (
+              <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+            )}
           </>
         )}
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />

@@ -1,7 +1,7 @@
 import { useBlockUser } from '@/api/blocks';
 import { getErrorMessage } from '@/api/errorMessages';
 import type { UserSummary } from '@/api/generated';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/ConfirmSheet';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 
 interface BlockUserSheetProps {
@@ -9,9 +9,11 @@ interface BlockUserSheetProps {
   visible: boolean;
   onClose: () => void;
   onBlocked?: () => void;
+  /** Replaces the default wording. */
+  texts?: Pick<ConfirmSheetProps, 'title' | 'message' | 'cancelLabel'>;
 }
 
-export function BlockUserSheet({ user, visible, onClose, onBlocked }: BlockUserSheetProps) {
+export function BlockUserSheet({ user, visible, onClose, onBlocked, texts }: BlockUserSheetProps) {
   const blockUser = useBlockUser();
 
   // The callbacks of `mutate` would not run: the block unmounts the content that holds this sheet.
@@ -34,6 +36,7 @@ export function BlockUserSheet({ user, visible, onClose, onBlocked }: BlockUserS
       confirmLabel="Block"
       destructive
       onConfirm={() => void confirmBlock()}
+      {...texts}
     />
   );
 }

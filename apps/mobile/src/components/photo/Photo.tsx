@@ -8,7 +8,7 @@ import { createStyleHook } from '@/theme';
 
 const FADE_DURATION_MS = 150;
 
-interface PhotoProps extends Pick<ImageProps, 'style' | 'accessibilityLabel'> {
+interface PhotoProps extends Pick<ImageProps, 'style' | 'accessibilityLabel' | 'contentFit'> {
   /** A photo on the server. */
   photoKey?: string | null;
   /** A photo on the phone. It takes precedence over `photoKey`. */
@@ -38,7 +38,12 @@ function usePhotoSource({ photoKey, photoPath, size = 'full' }: PhotoProps): Ima
 }
 
 /** Without `accessibilityLabel`, the photo is decorative. */
-export function Photo({ style, accessibilityLabel = '', ...photo }: PhotoProps) {
+export function Photo({
+  style,
+  accessibilityLabel = '',
+  contentFit = 'cover',
+  ...photo
+}: PhotoProps) {
   const styles = useStyles();
   const source = usePhotoSource(photo);
 
@@ -48,7 +53,7 @@ export function Photo({ style, accessibilityLabel = '', ...photo }: PhotoProps) 
       // Not the URI, so that a local photo stays visible while its server copy loads.
       recyclingKey={photo.photoKey}
       cachePolicy="memory-disk"
-      contentFit="cover"
+      contentFit={contentFit}
       transition={FADE_DURATION_MS}
       accessible={accessibilityLabel !== ''}
       accessibilityLabel={accessibilityLabel}

@@ -1,5 +1,6 @@
 import { useCurrentUser } from '@/api/account';
 import type { Comment, Post } from '@/api/generated';
+import { ContentReportSheet } from '@/components/moderation/ContentReportSheet';
 import { BlockUserSheet } from '@/components/people/BlockUserSheet';
 import { ActionMenuSheet, type MenuAction } from '@/components/ui/ActionMenuSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -32,6 +33,7 @@ export function ContentMenu({
   const isAuthor = useCurrentUser().id === content.userId;
   const isOnline = useIsOnline();
   const deletionSheet = useSheet();
+  const reportSheet = useSheet();
   const blockSheet = useSheet();
 
   const authorActions: MenuAction[] = [
@@ -43,6 +45,7 @@ export function ContentMenu({
     },
   ];
   const viewerActions: MenuAction[] = [
+    { label: `Report ${contentType}`, icon: 'flag', onPress: reportSheet.open },
     {
       label: `Block @${content.author.handle}`,
       icon: 'block',
@@ -68,6 +71,14 @@ export function ContentMenu({
         confirmLabel="Delete"
         destructive
         onConfirm={onDelete}
+      />
+      <ContentReportSheet
+        key={content.id}
+        {...reportSheet.props}
+        targetType={contentType}
+        targetId={content.id}
+        user={content.author}
+        onBlocked={onBlocked}
       />
       <BlockUserSheet {...blockSheet.props} user={content.author} onBlocked={onBlocked} />
     </>

@@ -4,6 +4,7 @@ import { useCurrentUser } from '@/api/account';
 import { useProfileQuery } from '@/api/profiles';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
@@ -44,6 +45,12 @@ export function OwnProfile({ headerVariant }: { headerVariant: 'large' | 'back' 
           user={user}
           badge={user.plan === 'premium' && <Badge label="Premium" icon="sparks" />}
         />
+        {profile?.isHidden && (
+          <Notice
+            icon="eyeClosed"
+            message="Hidden by a moderator. Only you can see your profile, posts and comments."
+          />
+        )}
         <ProfileCounts userId={user.id} profile={profile} />
       </ProfilePosts>
     </Screen>

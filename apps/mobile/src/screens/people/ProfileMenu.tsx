@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { UserSummary } from '@/api/generated';
+import { ContentReportSheet } from '@/components/moderation/ContentReportSheet';
 import { BlockUserSheet } from '@/components/people/BlockUserSheet';
 import { ActionMenuSheet, type MenuAction } from '@/components/ui/ActionMenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,16 +12,18 @@ export function ProfileMenu({ user }: { user: UserSummary }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const menuSheet = useSheet();
+  const reportSheet = useSheet();
   const blockSheet = useSheet();
 
+  const offlineState = isOnline ? {} : { disabled: true, description: 'Needs a connection' };
   const actions: MenuAction[] = [
+    { label: 'Report account', icon: 'flag', onPress: reportSheet.open, ...offlineState },
     {
       label: `Block @${user.handle}`,
-      description: isOnline ? undefined : 'Needs a connection',
       icon: 'block',
       destructive: true,
-      disabled: !isOnline,
       onPress: blockSheet.open,
+      ...offlineState,
     },
   ];
 
@@ -33,6 +36,13 @@ export function ProfileMenu({ user }: { user: UserSummary }) {
     <>
       <IconButton icon="more" label="Profile options" onPress={menuSheet.open} />
       <ActionMenuSheet {...menuSheet.props} actions={actions} />
+      <ContentReportSheet
+        {...reportSheet.props}
+        targetType="user"
+        targetId={user.id}
+        user={user}
+        onBlocked={closeProfile}
+      />
       <BlockUserSheet {...blockSheet.props} user={user} onBlocked={closeProfile} />
     </>
   );

@@ -59,3 +59,11 @@ test('reloads the counts when the tab regains the focus', async () => {
 
   expect(await screen.findByLabelText('4 posts')).toBeOnTheScreen();
 });
+
+test('tells a hidden user that their profile is hidden', async () => {
+  mockJson(`/users/${user.id}`, createTestProfile({ id: user.id, isHidden: true }));
+
+  await renderScreen('Profile', ProfileScreen);
+
+  expect(await screen.findByText(/Hidden by a moderator/)).toBeOnTheScreen();
+});

@@ -39,6 +39,18 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
         />
       </ListCard>
 
+      {user.role === 'moderator' && (
+        <ListCard>
+          <ListRow
+            icon="shield"
+            tone="warning"
+            title="Moderation queue"
+            subtitle="Review open reports"
+            onPress={() => navigation.navigate('ModerationQueue')}
+          />
+        </ListCard>
+      )}
+
       <SettingsSection title="Plan and today's usage">
         <PlanCard />
       </SettingsSection>
