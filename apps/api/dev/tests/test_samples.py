@@ -17,6 +17,11 @@ def test_every_sample_ingredient_is_in_the_catalog():
     assert {name for name in names if resolve_food(name) is None} == set()
 
 
+@pytest.mark.parametrize("slug", SAMPLE_MEALS)
+def test_sample_has_the_100_g_row_that_acceptance_check_5_edits(slug):
+    assert (100, "g") in {(row.amount, row.unit) for row in SAMPLE_MEALS[slug].ingredients}
+
+
 def test_every_plate_icon_has_a_file():
     icon_names = {name for meal in SAMPLE_MEALS.values() for name in meal.plate_icons}
 
