@@ -33,6 +33,8 @@ class Food:
     nutrients: Nutrients | None
     grams_per_ml: float | None
     grams_per_piece: float | None
+    # True when `grams_per_piece` is the weight of a slice or cube, not of a whole item.
+    is_piece_cut: bool
     grams_per_serving: float
 
 
@@ -62,6 +64,7 @@ def _parse_food(row: dict[str, str]) -> Food:
         nutrients=_parse_nutrients(row) if row["usda_id"] else None,
         grams_per_ml=_parse_optional_number(row["grams_per_ml"]),
         grams_per_piece=_parse_optional_number(row["grams_per_piece"]),
+        is_piece_cut=row["is_piece_cut"] == "yes",
         grams_per_serving=float(row["grams_per_serving"]),
     )
 

@@ -43,12 +43,9 @@ def read_usda_foods(source_directory: Path) -> dict[str, UsdaFood]:
 
 def build_usda_cells(usda_food: UsdaFood, piece_measure: str) -> dict[str, str]:
     """Return the catalog cells that come from `usda_food`, keyed by column name."""
-    density = _calculate_density(usda_food.grams_by_measure)
-    cells = {
-        **usda_food.nutrients,
-        "usda_description": usda_food.description,
-        "grams_per_ml": f"{density:.2f}" if density else "",
-    }
+    cells = {**usda_food.nutrients, "usda_description": usda_food.description}
+    if density := _calculate_density(usda_food.grams_by_measure):
+        cells["grams_per_ml"] = f"{density:.2f}"
     if piece_measure:
         cells["grams_per_piece"] = f"{usda_food.grams_by_measure[piece_measure]:.3g}"
     return cells

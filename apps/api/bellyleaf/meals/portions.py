@@ -3,6 +3,7 @@
 from dataclasses import dataclass, replace
 
 from bellyleaf.ingredients.catalog import Nutrients
+from bellyleaf.ingredients.names import has_cut_word
 from bellyleaf.meals.ingredient_rows import IngredientRow
 from bellyleaf.meals.model_replies import EstimatedIngredient
 from bellyleaf.meals.models import Unit
@@ -78,5 +79,7 @@ def _get_grams_per_unit(row: IngredientRow) -> float | None:
     if row.unit == Unit.MILLILITER:
         return row.food.grams_per_ml
     if row.unit == Unit.PIECE:
-        return row.food.grams_per_piece
+        # One piece of "apple slices" is not a whole apple.
+        is_part_of_piece = has_cut_word(row.name) and not row.food.is_piece_cut
+        return None if is_part_of_piece else row.food.grams_per_piece
     return row.food.grams_per_serving

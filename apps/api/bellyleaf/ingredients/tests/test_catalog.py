@@ -1,5 +1,7 @@
 from collections import defaultdict
 
+import pytest
+
 from bellyleaf.ingredients.catalog import CATALOG_PATH, get_food, load_catalog, read_catalog_rows
 from bellyleaf.ingredients.names import STATE_WORDS, normalize_name
 from bellyleaf.ingredients.resolver import resolve_food
@@ -45,6 +47,14 @@ def test_every_portion_weight_is_positive():
     ]
 
     assert min(weights) > 0
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_kcal"),
+    [("rice", 130), ("pasta", 158), ("lentils", 116), ("oatmeal", 71), ("chicken breast", 165)],
+)
+def test_bare_name_has_the_energy_of_the_cooked_food(name, expected_kcal):
+    assert resolve_food(name).nutrients.kcal == expected_kcal
 
 
 def test_food_missing_from_usda_has_no_nutrients():

@@ -49,6 +49,12 @@ def test_estimated_piece_weight_is_kept(fill_row):
     assert fill_row("fruit,00001,,15")["grams_per_piece"] == "15"
 
 
+def test_estimated_density_is_kept_without_a_usda_volume(fill_row, tmp_path):
+    (tmp_path / "WEIGHT.txt").write_text("")
+
+    assert fill_row("fruit,00001,,,1.03")["grams_per_ml"] == "1.03"
+
+
 def test_food_without_a_usda_id_gets_no_nutrients(fill_row):
     assert fill_row("kombucha")["kcal"] == ""
 

@@ -10,6 +10,8 @@ from bellyleaf.ingredients.resolver import resolve_food
         ("creme fraiche", "creme-fraiche"),
         ("Jalapeño", "jalapeno"),
         ("  chick   peas ", "chickpeas"),
+        ("soy beans", "soybeans"),
+        ("soymilk", "soy-milk"),
         ("sundried tomatoes", "sun-dried-tomatoes"),
         ("mac & cheese", "macaroni-and-cheese"),
     ],
@@ -62,6 +64,9 @@ def test_alias_resolves_to_its_food():
         ("freshly ground black pepper", "black-pepper"),
         ("spinach (raw)", "spinach"),
         ("steamed rice", "white-rice"),
+        ("pan-fried salmon", "salmon"),
+        ("red onion rings", "red-onion"),
+        ("baked apple", "apple"),
     ],
 )
 def test_words_that_keep_the_nutrients_are_ignored(name, expected_key):
@@ -80,20 +85,35 @@ def test_words_that_keep_the_nutrients_are_ignored(name, expected_key):
         ("boiled oats", "oatmeal"),
         ("cooked minced beef", "ground-beef"),
         ("canned baked beans", "baked-beans"),
+        ("roasted soybeans", "roasted-soybeans"),
+        ("boiled peanuts", "boiled-peanuts"),
+        ("grilled calamari", "squid"),
+        ("grilled chicken cutlet", "chicken-breast"),
     ],
 )
 def test_words_that_change_the_nutrients_select_another_food(name, expected_key):
     assert resolve_food(name).key == expected_key
 
 
+@pytest.mark.parametrize(
+    ("name", "expected_key"),
+    [
+        ("pepper strips", "bell-pepper"),
+        ("tortilla strips", "tortilla-chips"),
+        ("plain chocolate", "dark-chocolate"),
+        ("fresh cheese", "queso-fresco"),
+        ("salted fish", "salt-cod"),
+        ("steamed bun", "steamed-bun"),
+        ("baked oats", "baked-oatmeal"),
+    ],
+)
+def test_modifier_that_is_part_of_a_name_is_not_ignored(name, expected_key):
+    assert resolve_food(name).key == expected_key
+
+
 @pytest.mark.parametrize("name", ["fried zucchini", "dried strawberries", "raw lamb"])
 def test_preparation_without_a_catalog_food_is_unresolved(name):
     assert resolve_food(name) is None
-
-
-@pytest.mark.parametrize("name", ["rice", "pasta", "lentils"])
-def test_bare_name_means_the_cooked_food(name):
-    assert "cooked" in resolve_food(name).states
 
 
 @pytest.mark.parametrize(
@@ -118,7 +138,8 @@ def test_compound_name_is_not_one_of_its_parts(name, expected_key):
 
 
 @pytest.mark.parametrize(
-    "name", ["apple butter", "lime leaves", "brocoli", "rice 蛋糕", "fresh", "", " , "]
+    "name",
+    ["apple butter", "plum crumble", "lime leaves", "brocoli", "rice 蛋糕", "fresh", "", " , "],
 )
 def test_unknown_name_is_never_guessed(name):
     assert resolve_food(name) is None

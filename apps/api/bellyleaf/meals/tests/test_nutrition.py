@@ -45,6 +45,7 @@ def test_weight_gives_a_range_of_ten_percent_around_the_catalog_figure(api_clien
     ("row", "expected_tolerance"),
     [
         (build_row("Milk", 1000, "ml"), 0.10),
+        (build_row("Kefir", 1000, "ml"), 0.10),
         (build_row("Apple", 5, "piece"), 0.25),
         (build_row("Rice", 3, "serving"), 0.35),
     ],
@@ -62,6 +63,20 @@ def test_coverage_leaves_out_rows_without_figures_or_amount(api_client):
     coverage = calculate_nutrition(api_client, *rows)["nutritionCoverage"]
 
     assert coverage == {"ingredientCount": 4, "coveredCount": 2, "fiberCoveredCount": 2}
+
+
+@pytest.mark.parametrize("name", ["Apple slices", "Avocado half", "Chicken breast strips"])
+def test_cut_part_is_not_weighed_as_a_whole_item(api_client, name):
+    estimate = calculate_nutrition(api_client, build_row(name, 6, "piece"))
+
+    assert estimate["nutrition"] is None
+
+
+@pytest.mark.parametrize("name", ["Slice of bread", "Pizza slice", "Bacon strips"])
+def test_cut_part_is_weighed_when_it_is_the_catalog_piece(api_client, name):
+    estimate = calculate_nutrition(api_client, build_row(name, 2, "piece"))
+
+    assert estimate["nutritionCoverage"]["coveredCount"] == 1
 
 
 def test_nutrition_is_null_when_no_row_has_figures(api_client):
