@@ -19,6 +19,7 @@ from bellyleaf.journal_reports.selectors import (
     get_gut_record_rows,
     get_linked_meal_ids,
     get_meal_rows,
+    get_meal_rows_by_id,
 )
 from bellyleaf.meals.models import MealType
 
@@ -81,11 +82,9 @@ def build_details(user: User, period: Period, timezone_offset: int) -> ReportDet
 
     all_records = get_gut_record_rows(user, Period(first_date, period.end_date))
     records = [record for record in all_records if record.local_date in period]
-    low_records = [record for record in records if record.comfort in LOW_COMFORT_SCORES]
-    linked_meal_ids = get_linked_meal_ids(low_records)
 
     meal_period = Period(first_date - MEAL_DATE_MARGIN, period.end_date + MEAL_DATE_MARGIN)
-    all_meals = get_meal_rows(user, meal_period, extra_ids=set().union(*linked_meal_ids.values()))
+    all_meals = get_meal_rows(user, meal_period)
     meals = [meal for meal in all_meals if meal.local_date in period]
 
     return ReportDetails(
@@ -95,7 +94,7 @@ def build_details(user: User, period: Period, timezone_offset: int) -> ReportDet
             field_name: _build_trend(records, field_name)
             for field_name in ("comfort", "bloating", "stool_form")
         },
-        low_comfort_days=_list_low_comfort_days(low_records, linked_meal_ids, all_meals),
+        low_comfort_days=_list_low_comfort_days(user, records, all_meals),
         pattern_report=build_pattern_report(all_meals, all_records, pattern_period),
     )
 
@@ -123,14 +122,20 @@ def _build_trend(records: list[GutRecordRow], field_name: str) -> ScoreTrend:
 
 
 def _list_low_comfort_days(
-    low_records: list[GutRecordRow], linked_meal_ids: dict[UUID, set[UUID]], meals: list[MealRow]
+    user: User, records: list[GutRecordRow], meals: list[MealRow]
 ) -> list[LowComfortDay]:
+    low_records = [record for record in records if record.comfort in LOW_COMFORT_SCORES]
+    linked_meal_ids = get_linked_meal_ids(low_records)
     meal_ids_by_date: dict[date, set[UUID]] = defaultdict(set)
     for record in low_records:
         preceding_ids = {meal.id for meal in get_preceding_meals(meals, record.recorded_at)}
         meal_ids_by_date[record.local_date] |= preceding_ids | linked_meal_ids[record.id]
 
     meals_by_id = {meal.id: meal for meal in meals}
+    # A record can link a meal of any date.
+    missing_ids = set().union(*linked_meal_ids.values()) - meals_by_id.keys()
+    meals_by_id |= {meal.id: meal for meal in get_meal_rows_by_id(user, missing_ids)}
+
     low_comfort_days = []
     for day in reversed(_build_trend(low_records, "comfort").days):
         # The intersection omits a linked meal that was deleted between the two queries.

@@ -1,6 +1,5 @@
 """The journal data that reports read, without the cost of model instances."""
 
-from dataclasses import dataclass
 from datetime import date, datetime
 from typing import NamedTuple
 from uuid import UUID
@@ -16,8 +15,7 @@ class ReportIngredient(NamedTuple):
     plant: str | None = None
 
 
-@dataclass(frozen=True)
-class MealRow:
+class MealRow(NamedTuple):
     id: UUID
     eaten_at: datetime
     timezone_offset: int
@@ -37,8 +35,7 @@ class MealRow:
         return [ingredient.icon for ingredient in self.ingredients.values() if ingredient.icon]
 
 
-@dataclass(frozen=True)
-class GutRecordRow:
+class GutRecordRow(NamedTuple):
     id: UUID
     recorded_at: datetime
     local_date: date

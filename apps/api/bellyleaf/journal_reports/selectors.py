@@ -1,40 +1,28 @@
 from collections import defaultdict
-from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import QuerySet, TextField
+from django.db.models.functions import Cast
 
 from bellyleaf.accounts.models import User
 from bellyleaf.gut_records.models import GutRecord
-from bellyleaf.ingredients.catalog import get_food
+from bellyleaf.ingredients.catalog import load_catalog
 from bellyleaf.ingredients.names import normalize_name
 from bellyleaf.journal_reports.periods import Period
 from bellyleaf.journal_reports.rows import GutRecordRow, MealRow, ReportIngredient
 from bellyleaf.meals.models import Ingredient, MealLog
 
 
-def get_meal_rows(user: User, period: Period, extra_ids: Collection[UUID] = ()) -> list[MealRow]:
-    """Return the meals that are in `period` or in `extra_ids`, oldest first."""
-    in_period = Q(user=user, local_date__range=(period.start_date, period.end_date))
-    meals = MealLog.objects.filter(in_period | Q(user=user, id__in=extra_ids))
-
-    ingredients_by_meal: dict[UUID, dict[str, ReportIngredient]] = defaultdict(dict)
-    ingredient_rows = Ingredient.objects.filter(meal__in=meals)
-    for meal_id, name, key in ingredient_rows.values_list("meal_id", "name", "ingredient_key"):
-        ingredient = _identify_ingredient(name, key)
-        ingredients_by_meal[meal_id][ingredient.key] = ingredient
-
-    rows = meals.order_by("eaten_at", "id").values(
-        "id",
-        "eaten_at",
-        "timezone_offset",
-        "local_date",
-        "meal_type",
-        "dish_name",
-        "photo_id",
-        "nutrition",
+def get_meal_rows(user: User, period: Period) -> list[MealRow]:
+    """Return the meals in `period`, oldest first."""
+    return _load_meal_rows(
+        user.meals.filter(local_date__range=(period.start_date, period.end_date))
     )
-    return [MealRow(**row, ingredients=ingredients_by_meal[row["id"]]) for row in rows]
+
+
+def get_meal_rows_by_id(user: User, meal_ids: set[UUID]) -> list[MealRow]:
+    return _load_meal_rows(user.meals.filter(id__in=meal_ids)) if meal_ids else []
 
 
 def get_gut_record_rows(user: User, period: Period) -> list[GutRecordRow]:
@@ -56,8 +44,38 @@ def get_linked_meal_ids(records: list[GutRecordRow]) -> dict[UUID, set[UUID]]:
     return meal_ids
 
 
-def _identify_ingredient(name: str, ingredient_key: str | None) -> ReportIngredient:
-    if ingredient_key and (food := get_food(ingredient_key)):
-        return ReportIngredient(food.key, food.name, food.icon, food.plant)
-    # A name without letters or digits, such as an emoji, normalizes to an empty string.
-    return ReportIngredient(normalize_name(name) or name, name)
+def _load_meal_rows(meals: QuerySet[MealLog]) -> list[MealRow]:
+    ingredients = _load_ingredients(meals)
+    rows = meals.order_by("eaten_at", "id").values(
+        "id",
+        "eaten_at",
+        "timezone_offset",
+        "local_date",
+        "meal_type",
+        "dish_name",
+        "photo_id",
+        "nutrition",
+    )
+    return [MealRow(**row, ingredients=ingredients.get(row["id"], {})) for row in rows]
+
+
+def _load_ingredients(meals: QuerySet[MealLog]) -> dict[UUID, dict[str, ReportIngredient]]:
+    # Parsing a UUID costs more than the rest of a row, so meal ids are parsed after grouping.
+    rows = Ingredient.objects.filter(meal__in=meals).values_list(
+        Cast("meal_id", TextField()), "name", "ingredient_key"
+    )
+    catalog = _index_catalog()
+    ingredients: dict[str, dict[str, ReportIngredient]] = defaultdict(dict)
+    for meal_id, name, key in rows:
+        # A name without letters or digits, such as an emoji, normalizes to an empty string.
+        ingredient = catalog.get(key) or ReportIngredient(normalize_name(name) or name, name)
+        ingredients[meal_id][ingredient.key] = ingredient
+    return {UUID(meal_id): values for meal_id, values in ingredients.items()}
+
+
+@cache
+def _index_catalog() -> dict[str | None, ReportIngredient]:
+    return {
+        key: ReportIngredient(key, food.name, food.icon, food.plant)
+        for key, food in load_catalog().items()
+    }

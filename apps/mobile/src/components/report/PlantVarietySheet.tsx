@@ -47,7 +47,7 @@ export function PlantVarietySheet({ visible, onClose, plants }: PlantVarietyShee
         ))}
       </View>
       <AppText variant="caption">
-        Fruit, vegetables, grains, legumes, nuts, seeds, herbs and spices each count once.
+        Fruit, vegetables, whole grains, legumes, nuts, seeds, herbs and spices each count once.
       </AppText>
     </Sheet>
   );
