@@ -1,6 +1,7 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
+import type { AppServices } from '@/services';
 import { expireSession, startSession } from '@/state/sessionStore';
 import { createFakeServices, createTestUser, TEST_TOKEN } from '@/testing';
 
@@ -9,9 +10,11 @@ import { App } from './App';
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
 const newSession = { token: TEST_TOKEN, user: createTestUser({ isSetupComplete: false }) };
+let services: AppServices;
 
 beforeEach(async () => {
-  await renderAsync(<App services={createFakeServices()} />);
+  services = createFakeServices();
+  await renderAsync(<App services={services} />);
 });
 
 test('a first launch replaces the splash screen with Welcome', async () => {
@@ -31,4 +34,8 @@ test('an expired session returns to Welcome', async () => {
   await act(async () => expireSession(TEST_TOKEN));
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+});
+
+test('a launch deletes an export that an earlier run left behind', () => {
+  expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
 });

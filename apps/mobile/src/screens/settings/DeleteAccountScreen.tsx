@@ -73,11 +73,6 @@ export function DeleteAccountScreen() {
             </View>
           ))}
         </View>
-        <SettingsSection title="Want a copy first?">
-          <ListCard>
-            <ExportRow />
-          </ListCard>
-        </SettingsSection>
         <TextField
           label="Your handle"
           hint={`Type ${handle} to confirm.`}
@@ -89,6 +84,11 @@ export function DeleteAccountScreen() {
           autoCorrect={false}
           returnKeyType="done"
         />
+        <SettingsSection title="Want a copy first?">
+          <ListCard>
+            <ExportRow />
+          </ListCard>
+        </SettingsSection>
       </View>
       <DeletionSheet sheet={sheet} onConfirm={() => void handleConfirm()} />
     </Screen>

@@ -16,7 +16,7 @@ function getSubtitle(isOnline: boolean, isPending: boolean): string {
   if (isPending) {
     return 'Preparing your file…';
   }
-  return isOnline ? 'A file, without photos' : 'Needs a connection';
+  return isOnline ? 'One file, without photos' : 'Needs a connection';
 }
 
 export function ExportRow() {
@@ -32,6 +32,9 @@ export function ExportRow() {
   }
 
   async function syncAndExport() {
+    if (isPending) {
+      return;
+    }
     setIsSyncing(true);
     const remainingCount = await flushSyncQueue();
     setIsSyncing(false);
@@ -53,7 +56,7 @@ export function ExportRow() {
             <ActivityIndicator aria-label="Preparing your file" color={colors.textPrimary} />
           ) : undefined
         }
-        disabled={!isOnline || isPending}
+        disabled={!isOnline}
         onPress={() => void syncAndExport()}
       />
       <ConfirmSheet

@@ -17,7 +17,7 @@ import { SectionPlaceholder } from './SectionPlaceholder';
 const SOCIAL_SWITCHES = [
   { name: 'comment', icon: 'comment', title: 'Comments' },
   { name: 'follow', icon: 'userPlus', title: 'New followers' },
-  { name: 'save', icon: 'bookmark', title: 'Saves', subtitle: 'And Want to eat' },
+  { name: 'save', icon: 'bookmark', title: 'Saves', subtitle: 'Also Want to eat' },
 ] as const;
 
 export function NotificationSettings() {

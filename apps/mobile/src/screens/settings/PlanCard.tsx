@@ -6,6 +6,7 @@ import { useUsageQuery } from '@/api/usage';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsPremium } from '@/hooks/useIsPremium';
 import { spacing } from '@/theme';
 import { toWallClock } from '@/utils/dates';
 
@@ -14,10 +15,10 @@ import { UsageMeter } from './UsageMeter';
 
 export function PlanCard() {
   const navigation = useNavigation();
-  const { plan, premiumUntil } = useCurrentUser();
+  const { premiumUntil } = useCurrentUser();
   const usageQuery = useUsageQuery();
   const usage = usageQuery.data;
-  const isPremium = plan === 'premium' && premiumUntil !== null;
+  const isPremium = useIsPremium() && premiumUntil !== null;
 
   return (
     <ListCard>

@@ -34,7 +34,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
         <ListRow
           leading={<Avatar user={user} size={44} />}
           title={user.displayName}
-          subtitle={user.email ?? `@${user.handle}`}
+          subtitle={`@${user.handle}`}
           onPress={() => navigation.navigate('EditProfile')}
         />
       </ListCard>
@@ -102,6 +102,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
       </SettingsSection>
 
       <AppText variant="caption" align="center">
+        {user.email && `Signed in as ${user.email}\n`}
         Bellyleaf {APP_VERSION}
       </AppText>
     </Screen>
