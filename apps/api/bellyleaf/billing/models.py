@@ -24,8 +24,9 @@ class StoreTransaction(BaseModel):
     # Google Play's linkedPurchaseToken.
     replaced_subscription_id = models.TextField(null=True, db_index=True)
 
-    # Null when the transaction grants no access, as after a refund.
+    # Null in a Google Play state that grants no access.
     expires_at = models.DateTimeField(null=True)
+    is_revoked = models.BooleanField(default=False)
     reported_at = models.DateTimeField()
 
     # From an App Store notification: the end of the grace period, or of the subscription.

@@ -24,6 +24,7 @@ class TransactionState:
     purchaser_id: UUID | None
     expires_at: datetime | None
     reported_at: datetime
+    is_revoked: bool = False
     replaced_subscription_id: str | None = None
 
 
@@ -34,6 +35,7 @@ def save_transaction(state: TransactionState, claimant: User | None = None) -> S
         "subscription_id": state.subscription_id,
         "replaced_subscription_id": state.replaced_subscription_id,
         "expires_at": state.expires_at,
+        "is_revoked": state.is_revoked,
         "reported_at": state.reported_at,
     }
     lookup = {"store": state.store, "transaction_id": state.transaction_id}

@@ -64,7 +64,8 @@ def _verify_transaction(signed_transaction: str) -> TransactionState:
         transaction_id=payload.transaction_id,
         subscription_id=payload.original_transaction_id,
         purchaser_id=payload.app_account_token,
-        expires_at=None if payload.revocation_date else payload.expires_date,
+        expires_at=payload.expires_date,
+        is_revoked=payload.revocation_date is not None,
         reported_at=payload.signed_date,
     )
 

@@ -116,6 +116,14 @@ def test_refund_of_an_earlier_period_keeps_the_current_one(send_event, user):
     assert get_premium_until(user) == get_instant(29)
 
 
+def test_refunded_renewal_does_not_resume_the_grace_period(send_event, user):
+    start_grace_period(send_event)
+
+    send_event("REFUND", transaction_id="2", is_revoked=True)
+
+    assert get_premium_until(user) == get_instant(-2)
+
+
 def test_reversed_refund_restores_premium(send_event, user):
     send_event("REFUND", signed_day=-1, is_revoked=True)
 
