@@ -27,7 +27,7 @@ export function PaywallLayout({ title, mascot, children }: PaywallLayoutProps) {
   return (
     <Screen
       header={!hasHero && <ScreenHeader variant="close" title={title} />}
-      offlineMessage="The store needs a connection."
+      offlineMessage="Purchases need a connection."
       contentStyle={styles.content}
     >
       {hasHero && (
@@ -49,13 +49,7 @@ export function PaywallLayout({ title, mascot, children }: PaywallLayoutProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  hero: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    paddingTop: spacing.md,
-  },
+  hero: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xl },
   closeButton: { position: 'absolute', top: spacing.md, left: 0 },
   title: { maxWidth: 280 },
   actions: { flexGrow: 1, justifyContent: 'flex-end' },

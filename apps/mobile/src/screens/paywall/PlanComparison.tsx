@@ -96,6 +96,6 @@ export function PlanComparison() {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  feature: { minHeight: 44, justifyContent: 'center', paddingVertical: 2 },
+  feature: { minHeight: 44, justifyContent: 'center', paddingVertical: spacing.xs },
   error: { minHeight: 134, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { typography } from '@/theme';
-import { APP_STORE } from '@/utils/appStore';
 
 export function PriceTerms({ price }: { price: string | undefined }) {
   return (
@@ -16,7 +15,7 @@ export function PriceTerms({ price }: { price: string | undefined }) {
         <Skeleton width={130} height={typography.heading.lineHeight} />
       )}
       <AppText variant="caption" align="center">
-        Renews monthly until you cancel in {APP_STORE.name}.
+        Renews monthly until you cancel in the store.
       </AppText>
     </View>
   );

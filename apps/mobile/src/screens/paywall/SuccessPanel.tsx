@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { spacing } from '@/theme';
 
-const MESSAGE = 'Your higher limits and detailed reports are ready.';
+const MESSAGE = 'Your new limits and reports are ready.';
 
 export function SuccessPanel() {
   const navigation = useNavigation();
