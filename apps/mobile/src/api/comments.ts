@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 import type { QueryClient } from '@tanstack/react-query';
 
 import { type Comment, createComment, deleteComment, listComments } from './generated';
+import { sendOptimisticUpdate } from './optimisticUpdate';
 import { cursorPagination } from './pagination';
 import { postKeys, updateCachedPages } from './postCache';
 
@@ -37,11 +38,15 @@ export function useCreateComment(postId: string) {
 export function useDeleteComment(postId: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (commentId: string) => deleteComment(commentId),
-    onSuccess: (_, commentId) =>
-      updateCachedPages<Comment>(queryClient, postKeys.comments(postId), (comments) =>
-        comments.filter((comment) => comment.id !== commentId),
-      ),
+    mutationFn: (commentId: string) =>
+      sendOptimisticUpdate(queryClient, {
+        queryKeys: [postKeys.comments(postId)],
+        updateCache: () =>
+          updateCachedPages<Comment>(queryClient, postKeys.comments(postId), (comments) =>
+            comments.filter((comment) => comment.id !== commentId),
+          ),
+        sendRequest: () => deleteComment(commentId),
+      }),
     onSettled: () => invalidateCommentsAndCount(queryClient, postId),
   });
 }

@@ -20,6 +20,7 @@ import {
   publishPost,
   searchPosts,
 } from './generated';
+import { sendOptimisticUpdate } from './optimisticUpdate';
 import { cursorPagination } from './pagination';
 import {
   findListedPost,
@@ -141,10 +142,12 @@ export function usePublishPost() {
 export function useDeletePost() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (postId: string) => deletePost(postId),
-    onSuccess: (_, postId) => {
-      removeCachedPosts(queryClient, (post) => post.id === postId);
-      void invalidatePostQueries(queryClient);
-    },
+    mutationFn: (postId: string) =>
+      sendOptimisticUpdate(queryClient, {
+        queryKeys: [postKeys.all],
+        updateCache: () => removeCachedPosts(queryClient, (post) => post.id === postId),
+        sendRequest: () => deletePost(postId),
+      }),
+    onSettled: () => void invalidatePostQueries(queryClient),
   });
 }

@@ -55,7 +55,7 @@ describe('after Android has destroyed the activity', () => {
 
     await renderWithPicker(() => useRecoveredPhoto('meal', onPhoto), { getPendingPhoto });
 
-    expect(onPhoto).toHaveBeenCalledWith(savedPhoto);
+    expect(onPhoto).toHaveBeenCalledWith(savedPhoto, {});
   });
 
   test('another feature does not receive the photo', async () => {

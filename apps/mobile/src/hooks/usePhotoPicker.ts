@@ -3,8 +3,15 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useCurrentUser } from '@/api/account';
 import { type PhotoSource, type TemporaryPhoto, useServices } from '@/services';
 import { createAccountStore } from '@/state/accountStore';
+import type { MealDraft } from '@/state/mealDrafts/mealDraft';
 
 type PhotoPurpose = 'meal' | 'avatar';
+
+/** The open draft that receives a meal photo, or else the past date of the new meal. */
+export interface PhotoTarget {
+  draft?: MealDraft;
+  date?: string;
+}
 
 export interface PickedPhoto {
   /** The `photoPath` of the file. The caller deletes it with `photoFiles.deletePhoto`. */
@@ -16,8 +23,8 @@ export type PhotoPickerResult =
   { status: 'picked'; photo: PickedPhoto } | { status: 'canceled' | 'denied' | 'failed' };
 
 // Persisted, so that a photo recovered after a restart goes to the feature that opened the picker.
-const lastRequestStore = createAccountStore<{ purpose: PhotoPurpose | null }>(
-  () => ({ purpose: null }),
+const lastRequestStore = createAccountStore<{ purpose: PhotoPurpose | null; target: PhotoTarget }>(
+  () => ({ purpose: null, target: {} }),
   { name: 'photo-request', version: 1 },
 );
 
@@ -36,9 +43,12 @@ export function usePhotoPicker(purpose: PhotoPurpose) {
   const savePhoto = useSavePhoto();
   const [isPicking, setIsPicking] = useState(false);
 
-  async function pickPhoto(source: PhotoSource): Promise<PhotoPickerResult> {
+  async function pickPhoto(
+    source: PhotoSource,
+    target: PhotoTarget = {},
+  ): Promise<PhotoPickerResult> {
     setIsPicking(true);
-    lastRequestStore.setState({ purpose });
+    lastRequestStore.setState({ purpose, target });
     try {
       if (!(await photoPicker.requestPermission(source))) {
         return { status: 'denied' };
@@ -49,6 +59,7 @@ export function usePhotoPicker(purpose: PhotoPurpose) {
       return { status: 'failed' };
     } finally {
       setIsPicking(false);
+      lastRequestStore.setState({ target: {} });
     }
   }
 
@@ -61,7 +72,7 @@ export function usePhotoPicker(purpose: PhotoPurpose) {
  */
 export function useRecoveredPhoto(
   purpose: PhotoPurpose,
-  onPhoto: (photo: PickedPhoto) => void,
+  onPhoto: (photo: PickedPhoto, target: PhotoTarget) => void,
 ): void {
   const { photoPicker } = useServices();
   const savePhoto = useSavePhoto();
@@ -69,7 +80,7 @@ export function useRecoveredPhoto(
   const recoverPhoto = useEffectEvent(async () => {
     const photo = await photoPicker.getPendingPhoto();
     if (photo) {
-      onPhoto(await savePhoto(photo));
+      onPhoto(await savePhoto(photo), lastRequestStore.getState().target);
     }
   });
 

@@ -1,6 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { RecordSheet } from '@/components/record/RecordSheet';
 import { useRecordSheet } from '@/hooks/useRecordSheet';
 import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { LogScreen } from '@/screens/journal/LogScreen';
@@ -26,19 +25,16 @@ export function MainTabs() {
   usePostLinkNavigation();
 
   return (
-    <>
-      <Tab.Navigator
-        screenOptions={{ headerShown: false }}
-        tabBar={(props) => (
-          <TabBar {...props} onRecordPress={() => openRecordSheet(getSelectedDate(props.state))} />
-        )}
-      >
-        <Tab.Screen name="Feed" component={FeedScreen} />
-        <Tab.Screen name="Log" component={LogScreen} />
-        <Tab.Screen name="Reports" component={ReportsScreen} />
-        <Tab.Screen name="Profile" component={ProfileScreen} />
-      </Tab.Navigator>
-      <RecordSheet />
-    </>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <TabBar {...props} onRecordPress={() => openRecordSheet(getSelectedDate(props.state))} />
+      )}
+    >
+      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
   );
 }

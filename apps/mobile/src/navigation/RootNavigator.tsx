@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { RecordSheet } from '@/components/record/RecordSheet';
 import { ComposePostScreen } from '@/screens/compose-post/ComposePostScreen';
 import { GutRecordScreen } from '@/screens/journal/GutRecordScreen';
 import { MealDetailScreen } from '@/screens/journal/MealDetailScreen';
@@ -86,6 +87,8 @@ export function RootNavigator() {
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       </Stack.Navigator>
       {accountStatus === 'signedIn' && <SignedInEffects />}
+      {/* Not inside Tabs: a screen that another covers is detached and cannot present a modal. */}
+      {accountStatus === 'signedIn' && <RecordSheet />}
     </NavigationContainer>
   );
 }

@@ -38,10 +38,11 @@ export function TabBar({ state, navigation, onRecordPress }: TabBarProps) {
     navigation.navigate(route.name, route.params);
   }
 
-  const tabs = state.routes.map((route) => (
+  const tabs = state.routes.map((route, index) => (
     <Tab
       key={route.key}
       name={route.name}
+      position={`${index + 1} of ${state.routes.length}`}
       selected={route.key === activeRouteKey}
       onPress={() => selectTab(route)}
     />
@@ -80,11 +81,12 @@ export function TabBar({ state, navigation, onRecordPress }: TabBarProps) {
 
 interface TabProps {
   name: string;
+  position: string;
   selected: boolean;
   onPress: () => void;
 }
 
-function Tab({ name, selected, onPress }: TabProps) {
+function Tab({ name, position, selected, onPress }: TabProps) {
   const styles = useStyles();
   const icon = TAB_ICONS[name];
   const color = selected ? 'textPrimary' : 'textSecondary';
@@ -94,6 +96,8 @@ function Tab({ name, selected, onPress }: TabProps) {
       role="tab"
       aria-label={name}
       aria-selected={selected}
+      // iOS has no trait for the tab role, so VoiceOver would read only the name.
+      aria-valuetext={Platform.OS === 'ios' ? `tab, ${position}` : undefined}
       onPress={onPress}
       style={styles.tab}
     >

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { nativePhotoPicker } from './nativePhotoPicker';
@@ -66,6 +67,16 @@ test('a photo is encoded as JPEG at 80% quality', async () => {
 
 test('the result has the capture time of the original', async () => {
   expect(await nativePhotoPicker.pickPhoto('library')).toEqual(expectedPhoto);
+});
+
+test("the picker's copy of the original is deleted", async () => {
+  const originalCopy = new File(Paths.cache, 'original.heic');
+  originalCopy.write('heic');
+  imagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: originalCopy.uri }] });
+
+  await nativePhotoPicker.pickPhoto('library');
+
+  expect(originalCopy.exists).toBe(false);
 });
 
 test('canceling the camera returns null', async () => {

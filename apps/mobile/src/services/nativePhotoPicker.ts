@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -27,6 +28,14 @@ async function compressPhoto(sourceUri: string): Promise<string> {
   return uri;
 }
 
+/** The picker copies the full-size original, with its GPS position, to the cache directory. */
+function deleteOriginalCopy(uri: string): void {
+  const file = uri.startsWith('file:') ? new File(uri) : null;
+  if (file?.exists) {
+    file.delete();
+  }
+}
+
 async function readPickerResult(
   result: ImagePicker.ImagePickerResult,
 ): Promise<TemporaryPhoto | null> {
@@ -34,7 +43,11 @@ async function readPickerResult(
   if (!asset) {
     return null;
   }
-  return { uri: await compressPhoto(asset.uri), capturedAt: parseCaptureTime(asset.exif) };
+  try {
+    return { uri: await compressPhoto(asset.uri), capturedAt: parseCaptureTime(asset.exif) };
+  } finally {
+    deleteOriginalCopy(asset.uri);
+  }
 }
 
 export const nativePhotoPicker: PhotoPickerService = {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import {
   FlatList,
   type NativeScrollEvent,
@@ -26,12 +26,16 @@ export function WeekStrip(calendar: CalendarProps) {
     getWeekStart(selectedDate, firstWeekday),
     currentWeekStart,
   );
+  // The list never shrinks: the native view would clamp its offset and report that as a swipe.
+  const minPageCount = selectedIndex + EARLIER_PAGE_COUNT;
+  const [pageCount, setPageCount] = useState(minPageCount);
+  if (pageCount < minPageCount) setPageCount(minPageCount);
   const weekStarts = useMemo(
     () =>
-      Array.from({ length: selectedIndex + EARLIER_PAGE_COUNT }, (_, pageIndex) =>
+      Array.from({ length: pageCount }, (_, pageIndex) =>
         addDays(currentWeekStart, -pageIndex * DAYS_PER_WEEK),
       ),
-    [currentWeekStart, selectedIndex],
+    [currentWeekStart, pageCount],
   );
 
   const swipedOffsetRef = useRef<number>(null);

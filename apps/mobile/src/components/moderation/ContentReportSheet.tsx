@@ -86,6 +86,7 @@ export function ContentReportSheet({
         onClose={onClose}
         onClosed={runDeferredAction}
         title={`Report ${TARGET_NAMES[targetType]}`}
+        endsWithTextInput
         footer={
           <>
             {errorMessage ? <FieldError message={errorMessage} /> : null}

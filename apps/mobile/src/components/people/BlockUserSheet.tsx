@@ -8,6 +8,7 @@ interface BlockUserSheetProps {
   user: Pick<UserSummary, 'id' | 'handle'>;
   visible: boolean;
   onClose: () => void;
+  /** Called on confirmation, before the server responds. */
   onBlocked?: () => void;
   /** Replaces the default wording. */
   texts?: Pick<ConfirmSheetProps, 'title' | 'message' | 'cancelLabel'>;
@@ -18,10 +19,10 @@ export function BlockUserSheet({ user, visible, onClose, onBlocked, texts }: Blo
 
   // The callbacks of `mutate` would not run: the block unmounts the content that holds this sheet.
   async function confirmBlock() {
+    onBlocked?.();
     try {
       await blockUser.mutateAsync(user.id);
       showSuccessToast(`Blocked @${user.handle}`);
-      onBlocked?.();
     } catch (error) {
       showErrorToast(getErrorMessage(error));
     }

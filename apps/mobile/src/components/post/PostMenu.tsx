@@ -9,7 +9,7 @@ import { ContentMenu } from './ContentMenu';
 import type { TargetMenuProps } from './useMenuTarget';
 
 interface PostMenuProps extends TargetMenuProps<Post> {
-  /** Called after the post is deleted or its author is blocked. */
+  /** Called when the user confirms the deletion of the post or a block of its author. */
   onRemoved?: () => void;
 }
 
@@ -21,10 +21,10 @@ export function PostMenu({ target: post, onRemoved, ...sheetProps }: PostMenuPro
 
   // The callbacks of `mutate` do not run once the deletion has unmounted this menu.
   async function handleDelete(postId: string) {
+    onRemoved?.();
     try {
       await deletePost.mutateAsync(postId);
       showSuccessToast('Post deleted');
-      onRemoved?.();
     } catch (error) {
       showErrorToast(getErrorMessage(error));
     }

@@ -24,12 +24,14 @@ import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
 import { useToday } from '@/hooks/useToday';
 import type { PhotoSource } from '@/services';
+import { replacePhoto } from '@/state/mealDrafts/mealDraft';
 import { spacing } from '@/theme';
 import { formatDay } from '@/utils/dateFormat';
 
 import { AnalysisLimitSheet } from './AnalysisLimitSheet';
 import { DraftList } from './DraftList';
 import { FrequentMeals } from './FrequentMeals';
+import { PhotoProgress } from './PhotoProgress';
 import { PhotoSourceTiles } from './PhotoSourceTiles';
 
 /** The sheet behind the tab bar's Record button, and the sheets to which it leads. */
@@ -40,7 +42,7 @@ export function RecordSheet() {
   const isAtLimit = useRemainingAnalysisCount() === 0;
   const { data: frequentMeals = [] } = useFrequentMealsQuery();
   const { openDraft, startManualMeal, startPhotoMeal, logMealAgain } = useStartMealDraft();
-  const { pickMealPhoto, permissionSheetProps } = useMealPhotoPicker();
+  const { pickMealPhoto, isPicking, permissionSheetProps } = useMealPhotoPicker();
   const discardDraft = useDiscardDraft();
   const openPaywall = useOpenPaywall();
 
@@ -57,20 +59,27 @@ export function RecordSheet() {
     closeRecordSheet();
   }
 
-  function handlePhoto(photo: PickedPhoto) {
-    startPhotoMeal(photo, isOnline && !isAtLimit ? 'Analyzing' : 'ReviewMeal', pastDate);
+  function handlePhoto(photo: PickedPhoto, mealDate: string | undefined) {
+    startPhotoMeal(photo, isOnline && !isAtLimit ? 'Analyzing' : 'ReviewMeal', mealDate);
+  }
+
+  function pickPhoto(source: PhotoSource) {
+    void pickMealPhoto(source, { date: pastDate }, (photo) => handlePhoto(photo, pastDate));
   }
 
   function selectSource(source: PhotoSource) {
     setSelectedSource(source);
-    closeSheet(isAtLimit ? limitSheet.open : () => void pickMealPhoto(source, handlePhoto));
+    closeSheet(isAtLimit ? limitSheet.open : () => pickPhoto(source));
   }
 
   function startManualEntry() {
     startManualMeal(pastDate);
   }
 
-  useRecoveredPhoto('meal', handlePhoto);
+  useRecoveredPhoto('meal', (photo, target) => {
+    if (target.draft) openDraft(replacePhoto(target.draft, photo.path));
+    else handlePhoto(photo, target.date);
+  });
 
   return (
     <>
@@ -121,10 +130,11 @@ export function RecordSheet() {
           onSelect={(meal) => closeSheet(() => logMealAgain(meal, pastDate))}
         />
       </Sheet>
+      {isPicking && <PhotoProgress />}
       <AnalysisLimitSheet
         sheet={limitSheet}
         onManualEntry={startManualEntry}
-        onAddPhoto={() => void pickMealPhoto(selectedSource, handlePhoto)}
+        onAddPhoto={() => pickPhoto(selectedSource)}
         onUpgrade={() => openPaywall(() => openRecordSheet(date))}
       />
       <PhotoPermissionSheet {...permissionSheetProps} onManualEntry={startManualEntry} />

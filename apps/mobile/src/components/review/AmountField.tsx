@@ -3,9 +3,10 @@ import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react
 
 import type { Unit } from '@/api/generated';
 import { AppText } from '@/components/ui/AppText';
+import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { createStyleHook, MIN_TOUCH_TARGET, radius, spacing, typography, useTheme } from '@/theme';
+import { createStyleHook, MIN_TOUCH_TARGET, radius, spacing, typography } from '@/theme';
 
 const MAX_FONT_SCALE = 1.4;
 const MAX_TEXT_LENGTH = 7;
@@ -30,17 +31,14 @@ export function AmountField({
   ...inputProps
 }: AmountFieldProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const textWidth = (inputProps.value.length + 1) * DIGIT_WIDTH * fontScale;
 
   return (
     <View style={[styles.frame, isInvalid && styles.invalid]}>
-      <TextInput
+      <AppTextInput
         aria-label={`Amount of ${rowLabel}`}
         placeholder="–"
-        placeholderTextColor={colors.textTertiary}
-        cursorColor={colors.brand}
         inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus
@@ -76,11 +74,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     padding: 0,
     fontFamily: typography.bodyStrong.fontFamily,
     fontSize: typography.bodyStrong.fontSize,
-    color: colors.textPrimary,
     textAlign: 'right',
-    // The caret is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   unitButton: {
     minWidth: MIN_TOUCH_TARGET,

@@ -2,7 +2,8 @@ import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { createStyleHook, typography, useTheme } from '@/theme';
+import { AppTextInput } from '@/components/ui/AppTextInput';
+import { typography } from '@/theme';
 
 const MAX_FONT_SCALE = 1.4;
 
@@ -20,9 +21,6 @@ export function InlineTextInput({
   style,
   ...inputProps
 }: InlineTextInputProps) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-
   return (
     <View>
       <AppText
@@ -34,11 +32,9 @@ export function InlineTextInput({
       >
         {inputProps.value || inputProps.placeholder}
       </AppText>
-      <TextInput
+      <AppTextInput
         multiline
         scrollEnabled={false}
-        placeholderTextColor={colors.textTertiary}
-        cursorColor={colors.brand}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onChangeText={(text) => onChangeText(text.replace(/[\r\n]+/g, ' '))}
         style={[StyleSheet.absoluteFill, typography[variant], styles.input, style]}
@@ -48,15 +44,11 @@ export function InlineTextInput({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   hiddenText: { opacity: 0 },
   input: {
     padding: 0,
     overflow: 'hidden',
-    color: colors.textPrimary,
     textAlignVertical: 'top',
-    // The caret is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
-}));
+});

@@ -21,7 +21,7 @@ export function PhotoButton({ mealId, hasPhoto }: { mealId: string; hasPhoto: bo
   }
 
   function pickPhoto(source: PhotoSource) {
-    void pickMealPhoto(source, (photo) => setPhoto(photo.path));
+    void pickMealPhoto(source, { draft: getDraft(mealId) }, (photo) => setPhoto(photo.path));
   }
 
   const actions: MenuAction[] = [

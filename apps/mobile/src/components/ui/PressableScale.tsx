@@ -12,6 +12,8 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_OPACITY_DELTA = 0.15;
 const DISABLED_OPACITY = 0.45;
+// Without a delay, every scroll gesture briefly presses the card on which it starts.
+const PRESS_FEEDBACK_DELAY_MS = 70;
 
 interface PressableScaleProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
@@ -36,6 +38,7 @@ export function PressableScale({ role = 'button', style, ...pressableProps }: Pr
   return (
     <AnimatedPressable
       role={role}
+      unstable_pressDelay={PRESS_FEEDBACK_DELAY_MS}
       onPressIn={() => animatePress(1)}
       onPressOut={() => animatePress(0)}
       style={[style, animatedStyle]}

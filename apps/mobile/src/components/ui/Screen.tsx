@@ -27,6 +27,8 @@ interface ScreenProps {
   padded?: boolean;
   /** Starts the content under the status bar, unless the offline banner is shown. */
   edgeToEdge?: boolean;
+  /** Shrinks a screen that is not `scrollable` to the area above the keyboard. */
+  avoidsKeyboard?: boolean;
   /** The space kept visible below the caret of a focused field. */
   keyboardClearance?: number;
   /** The second sentence of the offline banner. */
@@ -44,6 +46,7 @@ export function Screen({
   scrollable = true,
   padded = scrollable,
   edgeToEdge = false,
+  avoidsKeyboard = false,
   keyboardClearance = 2 * spacing.xl,
   offlineMessage,
   onRefresh,
@@ -60,7 +63,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!scrollable}
+      enabled={avoidsKeyboard}
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { paddingTop: edgeToEdge && isOnline ? 0 : insets.top }]}
     >
@@ -70,6 +73,7 @@ export function Screen({
         <KeyboardAwareScrollView
           ref={scrollRef}
           bottomOffset={footerHeight + keyboardClearance}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.body}

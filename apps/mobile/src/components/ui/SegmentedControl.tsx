@@ -42,6 +42,8 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.touchTarget}
           >
             <View
+              // On Android, a flattened view loses its radius when it later gets a background.
+              collapsable={false}
               style={[
                 styles.segment,
                 options.length === 2 && styles.wideSegment,

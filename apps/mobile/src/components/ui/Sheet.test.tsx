@@ -80,3 +80,43 @@ test('a sheet reopened during its close animation ends up open', async () => {
 
   expect(screen.getByText('Options')).toBeOnTheScreen();
 });
+
+test("VoiceOver's escape gesture closes the sheet", async () => {
+  await renderOpenSheet();
+
+  fireEvent(screen.getByText('Options'), 'accessibilityEscape');
+  await finishAnimation();
+
+  expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+});
+
+describe('a sheet that is requested while another is open', () => {
+  function TwoSheets({ isSecondVisible }: { isSecondVisible: boolean }) {
+    return (
+      <>
+        <SheetOwner />
+        <Sheet visible={isSecondVisible} onClose={jest.fn()} title="Record">
+          {null}
+        </Sheet>
+      </>
+    );
+  }
+
+  beforeEach(async () => {
+    await renderAsync(<TwoSheets isSecondVisible={false} />);
+    await pressButton('Open');
+    await screen.rerenderAsync(<TwoSheets isSecondVisible />);
+    await finishAnimation();
+  });
+
+  test('is not presented', () => {
+    expect(screen.queryByText('Record')).not.toBeOnTheScreen();
+  });
+
+  test('is presented once the other has closed', async () => {
+    await pressButton('Done');
+    await finishAnimation();
+
+    expect(await screen.findByText('Record')).toBeOnTheScreen();
+  });
+});

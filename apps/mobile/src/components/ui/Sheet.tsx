@@ -1,13 +1,11 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 
 import { createStyleHook, radius, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
-
-// iOS dismisses a modal asynchronously after it unmounts and cannot present another meanwhile.
-const MODAL_DISMISS_DELAY_MS = 80;
+import { MODAL_DISMISS_DELAY_MS, useModalQueue } from './useModalQueue';
 
 interface SheetProps {
   visible: boolean;
@@ -19,6 +17,8 @@ interface SheetProps {
   trailing?: ReactNode;
   /** Fixed below the scrolling content. */
   footer?: ReactNode;
+  /** Moves the sheet above the keyboard and scrolls to the end of the content. */
+  endsWithTextInput?: boolean;
   children: ReactNode;
 }
 
@@ -26,6 +26,7 @@ export function Sheet(props: SheetProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isUserDismissalRef = useRef(false);
   // ActionSheet's swipe gesture retains the callbacks of its first render.
   const latestPropsRef = useRef(props);
@@ -33,6 +34,7 @@ export function Sheet(props: SheetProps) {
   // The last visible props stay rendered during the close animation; null unmounts the sheet.
   const [renderedProps, setRenderedProps] = useState<SheetProps | null>(null);
   if (props.visible && renderedProps !== props) setRenderedProps(props);
+  const canPresent = useModalQueue(renderedProps !== null);
 
   // ActionSheet repositions itself only when its content resizes. A window resize (split screen,
   // a foldable) therefore toggles a 1 pt spacer.
@@ -43,13 +45,21 @@ export function Sheet(props: SheetProps) {
 
   useEffect(() => {
     latestPropsRef.current = props;
-    if (props.visible) sheetRef.current?.show();
-    else sheetRef.current?.hide();
+    if (!props.visible) sheetRef.current?.hide();
+    else if (canPresent) sheetRef.current?.show();
   });
 
   useEffect(() => {
     if (props.visible) Keyboard.dismiss();
   }, [props.visible]);
+
+  useEffect(() => {
+    if (!props.endsWithTextInput) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, [props.endsWithTextInput]);
 
   function handleCloseStart() {
     isUserDismissalRef.current = latestPropsRef.current.visible;
@@ -63,13 +73,15 @@ export function Sheet(props: SheetProps) {
 
   if (!renderedProps) return null;
 
-  const { title, trailing, footer, children } = renderedProps;
+  const { title, trailing, footer, endsWithTextInput = false, children } = renderedProps;
 
   return (
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
       disableElevation
+      // On iOS the handler treats a keyboard that is closing as open, which makes the sheet jump.
+      keyboardHandlerEnabled={endsWithTextInput}
       onBeforeClose={handleCloseStart}
       onClose={handleCloseEnd}
       overlayColor={colors.overlay}
@@ -79,7 +91,12 @@ export function Sheet(props: SheetProps) {
       indicatorStyle={styles.indicator}
       ExtraOverlayComponent={windowObserver}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollRef}
+        onAccessibilityEscape={props.onClose}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {title ? (
           <View style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>

@@ -1,10 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
-import { createStyleHook, radius, spacing, typography, useTheme } from '@/theme';
+import { createStyleHook, radius, spacing, typography } from '@/theme';
 import { countCharacters } from '@/utils/text';
 
 import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -38,7 +39,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const hasFooter = Boolean(error) || Boolean(hint) || maxCharacters !== undefined;
 
@@ -51,10 +51,8 @@ export function TextField({
       )}
       <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} color="textTertiary" />}
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={colors.textTertiary}
-          cursorColor={colors.brand}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {
             setIsFocused(true);
@@ -122,10 +120,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingRight: spacing.lg,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
-    color: colors.textPrimary,
-    // The border of `frame` is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
   footer: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xs },

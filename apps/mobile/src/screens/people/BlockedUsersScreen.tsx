@@ -72,8 +72,6 @@ function BlockedUserRow({ user }: { user: UserSummary }) {
           aria-label={`Unblock ${user.displayName}`}
           variant="secondary"
           size="compact"
-          // FlashList can reuse this row for another user while the request is pending.
-          pending={unblockUser.isPending && unblockUser.variables === user.id}
           disabled={!isOnline}
           onPress={() => void handleUnblock()}
         />

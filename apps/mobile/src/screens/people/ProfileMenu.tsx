@@ -27,11 +27,6 @@ export function ProfileMenu({ user }: { user: UserSummary }) {
     },
   ];
 
-  function closeProfile() {
-    // The user can leave the screen while the request is pending.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   return (
     <>
       <IconButton icon="more" label="Profile options" onPress={menuSheet.open} />
@@ -41,9 +36,9 @@ export function ProfileMenu({ user }: { user: UserSummary }) {
         targetType="user"
         targetId={user.id}
         user={user}
-        onBlocked={closeProfile}
+        onBlocked={navigation.goBack}
       />
-      <BlockUserSheet {...blockSheet.props} user={user} onBlocked={closeProfile} />
+      <BlockUserSheet {...blockSheet.props} user={user} onBlocked={navigation.goBack} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { type Ref, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { useCreateComment } from '@/api/comments';
+import type { useCreateComment } from '@/api/comments';
 import { getErrorMessage } from '@/api/errorMessages';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { triggerHaptic } from '@/components/ui/haptics';
@@ -17,34 +17,32 @@ const INPUT_HEIGHT = 50;
 const SEND_BUTTON_SIZE = 52;
 
 interface CommentFormProps {
-  postId: string;
+  createComment: ReturnType<typeof useCreateComment>;
   inputRef: Ref<TextInput>;
-  onSent: () => void;
 }
 
-export function CommentForm({ postId, inputRef, onSent }: CommentFormProps) {
+export function CommentForm({ createComment, inputRef }: CommentFormProps) {
   const isOnline = useIsOnline();
-  const createComment = useCreateComment(postId);
   const [body, setBody] = useState('');
   const characterCount = countCharacters(body);
   const isTooLong = characterCount > MAX_COMMENT_LENGTH;
-  const guard = useUnsavedChangesGuard(characterCount > 0);
+  const guard = useUnsavedChangesGuard(characterCount > 0 || createComment.isPending);
 
   function sendComment() {
     createComment.mutate(body.trim(), {
-      onSuccess: () => {
+      onSuccess: () => triggerHaptic('success'),
+      onError: (_error, sentBody) => {
         // Text that was typed during the request stays in the field.
-        setBody((currentBody) => currentBody.replace(body, '').trimStart());
-        triggerHaptic('success');
-        onSent();
+        setBody((newBody) => `${sentBody} ${newBody}`.trimEnd());
+        triggerHaptic('error');
       },
-      onError: () => triggerHaptic('error'),
     });
+    setBody('');
   }
 
   function getFieldError() {
     if (isTooLong) return `Use ${MAX_COMMENT_LENGTH} characters or fewer.`;
-    const hasSendFailed = createComment.isError && createComment.variables === body.trim();
+    const hasSendFailed = createComment.isError && body.startsWith(createComment.variables);
     return hasSendFailed ? getErrorMessage(createComment.error) : undefined;
   }
 

@@ -11,6 +11,8 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme';
 import { formatElapsedTime } from '@/utils/dateFormat';
 
+import { PENDING_COMMENT_ID } from './useCommentRows';
+
 interface CommentRowProps {
   comment: Comment;
   onMenuPress: (comment: Comment) => void;
@@ -19,6 +21,7 @@ interface CommentRowProps {
 export const CommentRow = memo(function CommentRow({ comment, onMenuPress }: CommentRowProps) {
   const navigation = useNavigation();
   const { author } = comment;
+  const isPending = comment.id === PENDING_COMMENT_ID;
 
   return (
     <View style={styles.row}>
@@ -34,7 +37,9 @@ export const CommentRow = memo(function CommentRow({ comment, onMenuPress }: Com
           <AppText variant="bodySmallStrong" numberOfLines={1} style={styles.name}>
             {author.displayName}
           </AppText>
-          <AppText variant="caption">{formatElapsedTime(comment.createdAt)}</AppText>
+          <AppText variant="caption">
+            {isPending ? 'Sending…' : formatElapsedTime(comment.createdAt)}
+          </AppText>
         </View>
         <AppText variant="bodySmall">{comment.body}</AppText>
         {comment.status === 'hidden' && <HiddenBadge style={styles.badge} />}
@@ -44,6 +49,7 @@ export const CommentRow = memo(function CommentRow({ comment, onMenuPress }: Com
         label={`Options for ${author.displayName}'s comment`}
         variant="plain"
         color="textTertiary"
+        disabled={isPending}
         onPress={() => onMenuPress(comment)}
         style={styles.menuButton}
       />

@@ -3,26 +3,20 @@ import { http, HttpResponse } from 'msw';
 
 import type { Comment, CommentInput } from '@/api/generated';
 import { API_URL, createTestUser, mockServer, renderScreen, setOnline } from '@/testing';
+import { mockError, mockPendingResponse } from '@/testing/peopleFixtures';
 import { createTestComment, createTestPost, mockPostDetail } from '@/testing/postFixtures';
 
 import { PostDetailScreen } from './PostDetailScreen';
 
 const COMMENTS_URL = `${API_URL}/posts/post-1/comments`;
 
-/** Serves `comments`, and applies creations and deletions to that array. */
+/** Serves `comments`, and adds each new comment to that array. */
 function mockComments(comments: Comment[] = []) {
   mockPostDetail(createTestPost(), comments);
   mockServer.use(
     http.post<never, CommentInput>(COMMENTS_URL, async ({ request }) => {
       comments.unshift(createTestComment({ id: 'new-comment', ...(await request.json()) }));
       return HttpResponse.json(comments[0]);
-    }),
-    http.delete(`${API_URL}/comments/:commentId`, ({ params }) => {
-      comments.splice(
-        comments.findIndex(({ id }) => id === params.commentId),
-        1,
-      );
-      return new HttpResponse(null, { status: 204 });
     }),
   );
 }
@@ -45,6 +39,18 @@ test('a sent comment is listed and leaves the field empty', async () => {
 
   expect(await screen.findByText('Looks great')).toBeOnTheScreen();
   expect(getInput()).toHaveDisplayValue('');
+});
+
+test('a comment is listed before the server responds', async () => {
+  mockComments();
+  await renderPost();
+  mockPendingResponse('/posts/post-1/comments');
+
+  await userEvent.paste(getInput(), 'Looks great');
+  await userEvent.press(getSendButton());
+
+  expect(await screen.findByText('Sending…')).toBeOnTheScreen();
+  expect(screen.getByText('Looks great')).toBeOnTheScreen();
 });
 
 test('a failed comment stays in the field with the reason', async () => {
@@ -91,15 +97,35 @@ test('leaving with an unsent comment asks first', async () => {
   expect(await screen.findByText('Discard your comment?')).toBeOnTheScreen();
 });
 
-test('the author deletes a comment', async () => {
-  mockComments([createTestComment({ author: { ...createTestUser(), handle: 'sam' } })]);
-  await renderPost();
+describe("the user's own comment", () => {
+  async function deleteComment() {
+    await userEvent.press(await screen.findByRole('button', { name: /Options for Sam/ }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Delete comment' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  }
 
-  await userEvent.press(await screen.findByRole('button', { name: /Options for Sam/ }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete comment' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  beforeEach(async () => {
+    mockComments([createTestComment({ author: { ...createTestUser(), handle: 'sam' } })]);
+    await renderPost();
+  });
 
-  expect(await screen.findByText(/No comments yet/)).toBeOnTheScreen();
+  test('is removed before the server confirms its deletion', async () => {
+    mockPendingResponse('/comments/comment-1');
+
+    await deleteComment();
+
+    expect(await screen.findByText(/No comments yet/)).toBeOnTheScreen();
+  });
+
+  test('returns when its deletion fails', async () => {
+    mockError('/comments/comment-1', 500, 'server_error');
+    mockPendingResponse('/posts/post-1/comments');
+
+    await deleteComment();
+
+    await screen.findByText('Something went wrong. Please try again.');
+    expect(await screen.findByText('Making this tonight!')).toBeOnTheScreen();
+  });
 });
 
 test('a hidden comment is marked', async () => {

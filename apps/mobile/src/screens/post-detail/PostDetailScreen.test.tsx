@@ -113,7 +113,20 @@ test('the author deletes the post and returns to the previous screen', async () 
   await pressButton('Delete');
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Feed'));
+  await screen.findByText('Post deleted');
   expect(requests[0]?.method).toBe('DELETE');
+});
+
+test('deleting the post leaves its screen before the server responds', async () => {
+  const author = { ...createTestUser(), handle: 'sam' };
+  const { getCurrentRoute } = await renderPost(createTestPost({ author }));
+  mockPendingResponse('/posts/post-1');
+
+  await pressButton('Post options');
+  await pressButton('Delete post');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Feed'));
 });
 
 test('another user is offered Block in place of Delete', async () => {

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { useCommentsQuery } from '@/api/comments';
+import { useCommentsQuery, useCreateComment } from '@/api/comments';
 import type { Comment, Post } from '@/api/generated';
-import { flattenPages } from '@/api/pagination';
 import { PostHeader } from '@/components/post/PostHeader';
 import { PostMenu } from '@/components/post/PostMenu';
 import { useMenuTarget } from '@/components/post/useMenuTarget';
@@ -20,6 +19,7 @@ import { CommentsPlaceholder, EarlierCommentsButton } from './CommentListStatus'
 import { CommentMenu } from './CommentMenu';
 import { CommentRow } from './CommentRow';
 import { PostBody } from './PostBody';
+import { useCommentRows } from './useCommentRows';
 
 interface PostThreadProps {
   post: Post;
@@ -38,26 +38,26 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
   const inputRef = useRef<TextInput>(null);
   usePostEvents(post.id);
 
-  const comments = useMemo(
-    () => (commentsQuery.data ? flattenPages(commentsQuery.data).reverse() : []),
-    [commentsQuery.data],
-  );
+  const createComment = useCreateComment(post.id);
+  const pendingBody = createComment.isPending ? createComment.variables : null;
+  const comments = useCommentRows(post.id, commentsQuery.data, pendingBody);
 
-  function scrollToNewComment() {
-    // React Query renders the new row in a later task than the mutation's callback.
-    requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
-  }
+  useEffect(() => {
+    // FlashList lays out the new row in a later frame.
+    if (pendingBody) requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
+  }, [pendingBody]);
 
   return (
     <Screen
       scrollable={false}
+      avoidsKeyboard
       offlineMessage="Comments and reactions need a connection."
       header={
         <ScreenHeader>
           <PostHeader post={post} onMenuPress={postMenu.open} />
         </ScreenHeader>
       }
-      footer={<CommentForm postId={post.id} inputRef={inputRef} onSent={scrollToNewComment} />}
+      footer={<CommentForm createComment={createComment} inputRef={inputRef} />}
     >
       <FlashList
         ref={listRef}
@@ -72,6 +72,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
         }
         ListEmptyComponent={<CommentsPlaceholder query={commentsQuery} />}
         refreshControl={refreshControl}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}

@@ -57,6 +57,7 @@ export function SearchScreen() {
   return (
     <Screen
       scrollable={false}
+      avoidsKeyboard
       offlineMessage="Search needs a connection."
       header={
         <ScreenHeader>

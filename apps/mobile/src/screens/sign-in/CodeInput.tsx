@@ -25,6 +25,7 @@ export function CodeInput({ inputRef, invalid, onChange }: CodeInputProps) {
       textProps={{ maxFontSizeMultiplier: 1.4 }}
       textInputProps={{
         'aria-label': 'Sign-in code',
+        style: styles.input,
         // By default OtpInput truncates and rejects a pasted code that contains whitespace.
         maxLength: undefined,
         onChangeText: (text) => inputRef.current?.setValue(text.replace(/\D/g, '')),
@@ -44,6 +45,8 @@ const useStyles = createStyleHook(({ colors }) => {
 
   return {
     container: { gap: spacing.sm },
+    // TalkBack skips a view with opacity 0, which is OtpInput's default on Android.
+    input: { opacity: 0.02, color: 'transparent' },
     cell: { ...cell, borderColor: colors.borderStrong },
     invalidCell: { ...cell, borderColor: colors.error },
     focusedCell: { borderWidth: 2 },

@@ -1,0 +1,63 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { PhotoButton } from '@/components/review/PhotoButton';
+import { useRecordSheetStore } from '@/hooks/useRecordSheet';
+import { getDraft, putDraft } from '@/state/mealDrafts/mealDraftStore';
+import { renderWithProviders } from '@/testing';
+import { createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
+
+import { RecordSheet } from './RecordSheet';
+
+/** Android destroys the activity while the camera is open, so that `pickPhoto` never resolves. */
+async function renderWithInterruptedCamera(element: ReactElement) {
+  mockMealEntryApi();
+  const { services, getCurrentRoute, rerenderAsync } = await renderWithProviders(element);
+  const photoPicker = jest.mocked(services.photoPicker);
+  photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
+
+  async function takePhotoAndRestart() {
+    await userEvent.press(await screen.findByRole('button', { name: 'Camera' }));
+    await waitFor(() => expect(photoPicker.pickPhoto).toHaveBeenCalled());
+    photoPicker.getPendingPhoto.mockResolvedValue({ uri: 'file:///pending.jpg', capturedAt: null });
+    await rerenderAsync(<RecordSheet key="restarted" />);
+  }
+
+  async function findOpenedDraft() {
+    await waitFor(() => expect(getCurrentRoute()?.params).toHaveProperty('mealId'));
+    return getDraft((getCurrentRoute()?.params as { mealId: string }).mealId);
+  }
+
+  return { takePhotoAndRestart, findOpenedDraft };
+}
+
+test('a recovered photo is analyzed as a meal of the day that was selected', async () => {
+  const { takePhotoAndRestart, findOpenedDraft } = await renderWithInterruptedCamera(
+    <RecordSheet />,
+  );
+  await act(async () => useRecordSheetStore.setState({ isOpen: true, date: '2026-12-24' }));
+
+  await takePhotoAndRestart();
+
+  expect(await findOpenedDraft()).toMatchObject({
+    routeName: 'Analyzing',
+    baseMeal: { localDate: '2026-12-24' },
+  });
+});
+
+test('a recovered photo returns to the meal that was being edited', async () => {
+  const draft = createEmptyDraft({ isNewMeal: false });
+  const { takePhotoAndRestart, findOpenedDraft } = await renderWithInterruptedCamera(
+    <PhotoButton mealId={draft.baseMeal.id} hasPhoto={false} />,
+  );
+  act(() => putDraft(draft));
+  await userEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+
+  await takePhotoAndRestart();
+
+  expect(await findOpenedDraft()).toMatchObject({
+    routeName: 'ReviewMeal',
+    localPhoto: 'photo-1.jpg',
+    baseMeal: { id: draft.baseMeal.id },
+  });
+});
