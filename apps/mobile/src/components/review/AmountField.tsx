@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
+import { type TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 
 import type { Unit } from '@/api/generated';
 import { AppText } from '@/components/ui/AppText';

@@ -13,6 +13,7 @@ interface SegmentedControlProps<Value> {
   value: Value | null | undefined;
   /** Also called for the selected option, so that an optional field can clear itself. */
   onChange: (value: Value) => void;
+  /** In a row it must set a width: Yoga grows the segments to all the available space. */
   style?: StyleProp<ViewStyle>;
 }
 

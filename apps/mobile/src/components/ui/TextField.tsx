@@ -1,5 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  type TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { createStyleHook, radius, spacing, typography } from '@/theme';
 import { countCharacters } from '@/utils/text';

@@ -65,6 +65,7 @@ export function ReportsScreen() {
                 options={UNIT_OPTIONS}
                 value={unit}
                 onChange={setUnit}
+                style={styles.unitSelector}
               />
             }
           />
@@ -93,5 +94,6 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
+  unitSelector: { width: 148 },
   content: { gap: spacing.md, paddingTop: spacing.xs },
 });
