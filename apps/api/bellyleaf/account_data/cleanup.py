@@ -1,15 +1,18 @@
 from datetime import timedelta
 from typing import Any
 
+from django.db import transaction
 from django.db.models import Exists, OuterRef
 from django.utils import timezone
 from kombu import Connection
 
 from bellyleaf.accounts.models import User
+from bellyleaf.meals.models import Analysis, MealLog
 from bellyleaf.photo_storage.models import Photo
 from bellyleaf.photo_storage.services import delete_photos
 
 UNUSED_PHOTO_LIFETIME = timedelta(days=7)
+UNUSED_ANALYSIS_LIFETIME = timedelta(days=7)
 
 
 def delete_unused_photos() -> None:
@@ -22,6 +25,19 @@ def delete_unused_photos() -> None:
             created_at__lte=timezone.now() - UNUSED_PHOTO_LIFETIME,
         )
     )
+
+
+@transaction.atomic
+def delete_unused_analyses() -> None:
+    """Delete old analyses that no meal uses, because each holds a dish name and ingredients."""
+    cutoff_time = timezone.now() - UNUSED_ANALYSIS_LIFETIME
+    old_analyses = Analysis.objects.filter(created_at__lte=cutoff_time)
+    # A manual meal uses the analysis of its photo for `ai_status`.
+    old_analyses.filter(parent=None, meals=None, photo__meals=None).delete()
+    reanalyzed_meals = MealLog.objects.filter(
+        analysis=OuterRef("parent"), ingredients_digest=OuterRef("ingredients_digest")
+    )
+    old_analyses.filter(~Exists(reanalyzed_meals), parent__isnull=False).delete()
 
 
 def delete_delivered_messages(broker_connection: Connection) -> None:

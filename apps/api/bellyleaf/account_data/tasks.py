@@ -3,7 +3,11 @@ from uuid import UUID
 from celery import current_app, shared_task
 from django.db import OperationalError
 
-from bellyleaf.account_data.cleanup import delete_delivered_messages, delete_unused_photos
+from bellyleaf.account_data.cleanup import (
+    delete_delivered_messages,
+    delete_unused_analyses,
+    delete_unused_photos,
+)
 from bellyleaf.account_data.deletion import get_deleted_users, purge_user
 from bellyleaf.accounts.apple.refresh_tokens import revoke_orphaned_apple_tokens
 from bellyleaf.accounts.apple.sign_in import delete_expired_nonces
@@ -30,6 +34,7 @@ def run_daily_cleanup() -> None:
     delete_expired_codes()
     delete_expired_nonces()
     delete_expired_sessions()
+    delete_unused_analyses()
     delete_unused_photos()
     with current_app.connection_for_write() as broker_connection:
         delete_delivered_messages(broker_connection)
