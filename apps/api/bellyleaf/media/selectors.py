@@ -18,9 +18,10 @@ def get_visible_photo(viewer: User, photo_key: UUID) -> Photo:
 
 
 def _can_view_photo(viewer: User, photo: Photo) -> bool:
-    return (
-        photo.owner_id == viewer.id
-        or get_visible_posts(viewer).filter(photo=photo).exists()
+    if photo.owner_id == viewer.id:
+        return True
+    return viewer.is_setup_complete and (
+        get_visible_posts(viewer).filter(photo=photo).exists()
         or get_visible_users(viewer).filter(avatar=photo).exists()
         or (viewer.role == Role.MODERATOR and has_open_report(photo))
     )

@@ -62,12 +62,12 @@ class EventConsumer(AsyncWebsocketConsumer):
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self._token:
             post_id = parse_message(text_data, SubscriptionMessage).post_id
-            await self._subscribe(post_id)
+            await self._set_subscription(post_id)
             if post_id:
                 await self._send_event({"type": "subscription.ready", "postId": str(post_id)})
         else:
             self._token = parse_message(text_data, AuthenticationMessage).token
-            await self._subscribe(post_id=None)
+            await self._set_subscription(post_id=None)
             self._schedule_session_check()
             await self._send_event({"type": "connection.ready"})
 
@@ -91,11 +91,14 @@ class EventConsumer(AsyncWebsocketConsumer):
 
     async def _get_session(self) -> Session:
         try:
-            return await database_sync_to_async(authenticate_token)(self._token)
+            session = await database_sync_to_async(authenticate_token)(self._token)
         except AuthenticationFailed as error:
             raise ProtocolError(CloseCode.UNAUTHENTICATED) from error
+        if not session.user.is_setup_complete:
+            raise ProtocolError(CloseCode.SETUP_REQUIRED)
+        return session
 
-    async def _subscribe(self, post_id: UUID | None) -> None:
+    async def _set_subscription(self, post_id: UUID | None) -> None:
         session = await self._get_session()
         group_names = {get_session_group_name(session.id), get_user_group_name(session.user_id)}
         # The user group already receives the comments on the user's own posts.

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
+from bellyleaf.accounts.tests.factories import UserFactory
 from bellyleaf.posts.tests.factories import PostFactory
 from bellyleaf.relationships.models import Block, Follow
 
@@ -41,6 +42,12 @@ def test_photo_of_a_public_post_is_visible(viewer_client, user, photo):
     PostFactory(author=user, photo=photo)
 
     assert get_status(viewer_client, photo) == 200
+
+
+def test_photo_of_a_public_post_is_not_found_before_setup(create_client, user, photo):
+    PostFactory(author=user, photo=photo)
+
+    assert get_status(create_client(UserFactory(is_new=True)), photo) == 404
 
 
 def test_photo_of_a_followers_post_is_visible_to_a_follower(viewer_client, user, other_user, photo):

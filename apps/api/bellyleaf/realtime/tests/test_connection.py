@@ -5,6 +5,7 @@ from channels.layers import get_channel_layer
 from django.utils import timezone
 
 from bellyleaf.accounts.sessions import SESSION_LIFETIME, start_session
+from bellyleaf.accounts.tests.factories import UserFactory
 from bellyleaf.realtime import consumers
 from bellyleaf.realtime.protocol import MAX_MESSAGE_LENGTH, CloseCode
 from bellyleaf.realtime.tests.support import SocketClient, call_sync
@@ -26,6 +27,14 @@ async def test_invalid_token_closes_socket(anonymous_socket, invalid_token):
     await anonymous_socket.send_json_to({"token": invalid_token})
 
     assert await anonymous_socket.receive_close_code() == CloseCode.UNAUTHENTICATED
+
+
+async def test_token_before_setup_closes_socket(anonymous_socket):
+    new_user = await call_sync(UserFactory, is_new=True)
+
+    await anonymous_socket.send_json_to({"token": await call_sync(start_session, new_user)})
+
+    assert await anonymous_socket.receive_close_code() == CloseCode.SETUP_REQUIRED
 
 
 async def test_socket_without_token_closes_at_deadline(open_socket, monkeypatch):
