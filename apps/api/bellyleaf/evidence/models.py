@@ -67,7 +67,7 @@ class EvidenceIngredient(models.Model):
 
 
 class Explanation(BaseModel):
-    """Model text that was charged to the user's quota for `local_date`."""
+    """Model text that counts toward the user's quota of `local_date`."""
 
     user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="explanations")
     entry = models.ForeignKey(EvidenceEntry, models.CASCADE, related_name="+")

@@ -25,7 +25,7 @@ class ExplanationResult:
 
 
 def explain_ingredient(user: User, ingredient_key: str, timezone_offset: int) -> ExplanationResult:
-    """Charge the quota only for new model text. Raise `QuotaExceededError` at the limit."""
+    """Increment usage only for new model text. Raise `QuotaExceededError` at the limit."""
     entry = get_evidence_entry(ingredient_key)
     if entry is None:
         return ExplanationResult(text=None, text_source=None, evidence=None)
@@ -41,7 +41,7 @@ def explain_ingredient(user: User, ingredient_key: str, timezone_offset: int) ->
             return ExplanationResult(entry.summary, TextSource.REGISTRY, entry)
 
         with transaction.atomic():
-            # A parallel request may have stored and charged this explanation meanwhile.
+            # A parallel request may have stored and counted this explanation meanwhile.
             explanation, is_created = user.explanations.get_or_create(
                 entry=entry,
                 local_date=local_date,
