@@ -1,6 +1,7 @@
 import { expect, goOffline, goOnline, pickPhoto, restartApp, test } from './support';
 import { createMeal, listMeals } from './support/journal';
 import {
+  findRowNumberByAmount,
   getAmountField,
   getButton,
   getNameField,
@@ -75,14 +76,19 @@ test('acceptance check 5: a corrected ingredient is saved as edited after AI', a
 }) => {
   await openApp(account);
   await reviewMealPhoto(page);
+  const rowNumber = await findRowNumberByAmount(page, '100');
 
-  await getNameField(page, 1).fill('Brown rice');
-  await getAmountField(page, 1).fill('150');
+  await getNameField(page, rowNumber).fill('Brown rice');
+  await getAmountField(page, rowNumber).fill('150');
   await getButton(page, 'Save').click();
 
   await expect.poll(() => listMeals(account)).toMatchObject([{ editedAfterAi: true }]);
   const [meal] = await listMeals(account);
-  expect(meal?.ingredients[0]).toMatchObject({ name: 'Brown rice', amount: 150, unit: 'g' });
+  expect(meal?.ingredients[rowNumber - 1]).toMatchObject({
+    name: 'Brown rice',
+    amount: 150,
+    unit: 'g',
+  });
 });
 
 test('saving a corrected meal recomputes its ranges with one analysis', async ({

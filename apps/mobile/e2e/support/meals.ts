@@ -12,8 +12,19 @@ export function getNameField(page: Page, rowNumber: number): Locator {
   return page.getByRole('textbox', { name: `Name of ingredient ${rowNumber}`, exact: true });
 }
 
+function getAmountFields(page: Page): Locator {
+  return page.getByRole('textbox', { name: /^Amount of/ });
+}
+
 export function getAmountField(page: Page, rowNumber: number): Locator {
-  return page.getByRole('textbox', { name: /^Amount of/ }).nth(rowNumber - 1);
+  return getAmountFields(page).nth(rowNumber - 1);
+}
+
+export async function findRowNumberByAmount(page: Page, amount: string): Promise<number> {
+  const fields = await getAmountFields(page).all();
+  const amounts = await Promise.all(fields.map((field) => field.inputValue()));
+  expect(amounts).toContain(amount);
+  return amounts.indexOf(amount) + 1;
 }
 
 export async function takeMealPhoto(page: Page, jpeg?: Buffer): Promise<void> {
