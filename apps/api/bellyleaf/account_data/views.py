@@ -24,11 +24,8 @@ class AccountExportView(APIView):
     @extend_schema(operation_id="exportAccount", responses=AccountExportSerializer)
     def get(self, request: Request) -> HttpResponse:
         # Not streamed: an error after the first chunk would be a truncated file with status 200.
-        return HttpResponse(
-            encode_export(get_request_user(request)),
-            content_type="application/json",
-            headers={"Cache-Control": "no-store"},
-        )
+        content = encode_export(get_request_user(request))
+        return HttpResponse(content, content_type="application/json")
 
 
 class AccountDeletionView(APIView):

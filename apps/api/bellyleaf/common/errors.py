@@ -3,7 +3,7 @@ from rest_framework.exceptions import APIException
 
 
 class ApiError(APIException):
-    """Base of the errors that the app tells apart. `default_code` is the response's `code`."""
+    """Base of the errors that the app distinguishes. `default_code` is the response's `code`."""
 
     status_code: int = status.HTTP_400_BAD_REQUEST
     limit_type: str | None = None

@@ -16,8 +16,6 @@ from rest_framework.request import Request
 from bellyleaf.common.serializers import CamelCaseSerializer
 
 PAGE_SIZE = 20
-# A month of journal entries fits in one page.
-DATE_RANGE_PAGE_SIZE = 200
 CURSOR_PARAMETER = OpenApiParameter("cursor", str, description="`nextCursor` of the previous page.")
 
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)

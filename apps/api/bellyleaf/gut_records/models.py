@@ -1,27 +1,30 @@
 from uuid import UUID
 
-from django.conf import settings
 from django.db import models
 
-from bellyleaf.common.models import BaseModel, EntryTombstone
+from bellyleaf.common.models import EntryTombstone, JournalEntry
 from bellyleaf.meals.models import MealLog
 
 MAX_NOTE_LENGTH = 300
 
 
-class GutRecord(BaseModel):
+class GutRecordTombstone(EntryTombstone):
+    pass
+
+
+class GutRecord(JournalEntry):
     """Private to `user`. Only `journal_reports` and `account_data` may import this app."""
 
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
     recorded_at = models.DateTimeField()
-    timezone_offset = models.SmallIntegerField()
-    local_date = models.DateField()
     stool_form = models.PositiveSmallIntegerField(null=True)
     bloating = models.PositiveSmallIntegerField(null=True)
     comfort = models.PositiveSmallIntegerField(null=True)
     note = models.CharField(max_length=MAX_NOTE_LENGTH, blank=True)
     # Without reverse relations, no other app can reach a record through a user or a meal.
     meals = models.ManyToManyField(MealLog, related_name="+")
+
+    time_field = "recorded_at"
+    tombstone_model = GutRecordTombstone
 
     class Meta:
         indexes = [
@@ -32,7 +35,3 @@ class GutRecord(BaseModel):
     @property
     def meal_ids(self) -> list[UUID]:
         return [meal.id for meal in self.meals.all()]
-
-
-class GutRecordTombstone(EntryTombstone):
-    pass

@@ -1,4 +1,3 @@
-from datetime import date
 from uuid import UUID
 
 from django.db.models import Prefetch, QuerySet
@@ -9,13 +8,10 @@ from bellyleaf.gut_records.models import GutRecord
 from bellyleaf.meals.models import MealLog
 
 
-def get_gut_records(
-    user: User, start_date: date = date.min, end_date: date = date.max
-) -> QuerySet[GutRecord]:
+def get_gut_records(user: User) -> QuerySet[GutRecord]:
     """Return the records of `user`. No role gives access to another user's records."""
-    records = GutRecord.objects.filter(user=user, local_date__range=(start_date, end_date))
     linked_meals = MealLog.objects.only("id").order_by("eaten_at")
-    return records.prefetch_related(Prefetch("meals", linked_meals))
+    return GutRecord.objects.filter(user=user).prefetch_related(Prefetch("meals", linked_meals))
 
 
 def get_gut_record(user: User, record_id: UUID) -> GutRecord:

@@ -7,7 +7,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from bellyleaf.accounts.authentication import get_request_user
-from bellyleaf.common.pagination import CURSOR_PARAMETER, DATE_RANGE_PAGE_SIZE, PAGE_SIZE, get_page
+from bellyleaf.common.entries import get_entry_page
+from bellyleaf.common.pagination import CURSOR_PARAMETER
 from bellyleaf.common.serializers import OptionalDateRangeQuerySerializer, validate_input
 from bellyleaf.gut_records.selectors import get_gut_record, get_gut_records
 from bellyleaf.gut_records.serializers import (
@@ -25,10 +26,7 @@ class GutRecordListView(APIView):
         responses=GutRecordPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        date_range = validate_input(OptionalDateRangeQuerySerializer, request.query_params)
-        records = get_gut_records(get_request_user(request), **date_range)
-        page_size = DATE_RANGE_PAGE_SIZE if date_range else PAGE_SIZE
-        page = get_page(records, request, page_size=page_size, time_field="recorded_at")
+        page = get_entry_page(get_gut_records(get_request_user(request)), request)
         return Response(GutRecordPageSerializer(page).data)
 
 

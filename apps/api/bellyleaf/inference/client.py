@@ -43,7 +43,7 @@ def request_completion(
     # Unlike async_to_sync, asyncio.run is not cancelled when the app disconnects.
     response = asyncio.run(_post_completion(request_body))
 
-    status_message = f"The model endpoint answered HTTP {response.status_code}."
+    status_message = f"The model endpoint returned HTTP {response.status_code}."
     if response.is_server_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS:
         raise ModelUnreachableError(status_message)
     if not response.is_success:

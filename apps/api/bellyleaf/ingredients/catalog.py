@@ -42,6 +42,11 @@ def get_food(key: str) -> Food | None:
     return load_catalog().get(key)
 
 
+def get_food_icon(key: str | None) -> str | None:
+    food = get_food(key) if key else None
+    return food.icon if food else None
+
+
 @cache
 def load_catalog() -> dict[str, Food]:
     return {row["key"]: _parse_food(row) for row in read_catalog_rows(CATALOG_PATH)}

@@ -1,4 +1,4 @@
-"""Runs each analysis at most once, and charges the quota only when its result is stored."""
+"""Runs each analysis at most once, and increments usage only when its result is stored."""
 
 import time
 from collections.abc import Callable
@@ -28,7 +28,7 @@ POLL_INTERVAL_SECONDS = 0.2
 def analyze_photo(user: User, photo_key: UUID, timezone_offset: int) -> Analysis:
     photo = get_owned_photo(user, photo_key)
     analysis, _ = user.analyses.get_or_create(photo=photo)
-    _run_once(analysis, lambda: estimate_photo(read_photo(photo)), timezone_offset)
+    _complete_analysis(analysis, lambda: estimate_photo(read_photo(photo)), timezone_offset)
     return analysis
 
 
@@ -41,7 +41,7 @@ def reanalyze_meal(user: User, meal_id: UUID, timezone_offset: int) -> MealLog:
     photo_rows = meal.analysis.rows
     digest = compute_ingredients_digest(rows)
     reanalysis, _ = user.analyses.get_or_create(parent=meal.analysis, ingredients_digest=digest)
-    _run_once(
+    _complete_analysis(
         reanalysis, lambda: estimate_edited_rows(meal.dish_name, rows, photo_rows), timezone_offset
     )
 
@@ -64,13 +64,13 @@ def store_result(analysis: Analysis, result: AnalysisResult) -> None:
     analysis.save()
 
 
-def _run_once(
-    analysis: Analysis, estimate: Callable[[], AnalysisResult], timezone_offset: int
+def _complete_analysis(
+    analysis: Analysis, request_estimate: Callable[[], AnalysisResult], timezone_offset: int
 ) -> None:
     """Finish `analysis` in place. Parallel callers share one model call and its outcome."""
     while analysis.status != AiStatus.DONE:
         if _acquire_lock(analysis):
-            _run_and_release_lock(analysis, estimate, timezone_offset)
+            _run_and_release_lock(analysis, request_estimate, timezone_offset)
         else:
             _wait_for_lock_holder(analysis)
 
@@ -86,12 +86,12 @@ def _acquire_lock(analysis: Analysis) -> bool:
 
 
 def _run_and_release_lock(
-    analysis: Analysis, estimate: Callable[[], AnalysisResult], timezone_offset: int
+    analysis: Analysis, request_estimate: Callable[[], AnalysisResult], timezone_offset: int
 ) -> None:
     failure_code = ""
     try:
         with reserve_usage(analysis.user, LimitType.ANALYSES, timezone_offset) as reservation:
-            result = estimate()
+            result = request_estimate()
             with transaction.atomic():
                 store_result(analysis, result)
                 commit_reservation(reservation)

@@ -2,7 +2,7 @@ from django.conf import settings
 from django.db import models
 from django.utils import timezone
 
-from bellyleaf.common.models import BaseModel, EntryTombstone
+from bellyleaf.common.models import BaseModel, EntryTombstone, JournalEntry
 from bellyleaf.meals.ingredient_rows import IngredientRow
 from bellyleaf.photo_storage.models import Photo
 
@@ -76,14 +76,16 @@ class Analysis(BaseModel):
         return AiStatus.FAILED if self.failure_code else AiStatus.NONE
 
 
-class MealLog(BaseModel):
+class MealTombstone(EntryTombstone):
+    pass
+
+
+class MealLog(JournalEntry):
     user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="meals")
     photo = models.ForeignKey(Photo, models.SET_NULL, null=True, related_name="meals")
     analysis = models.ForeignKey(Analysis, models.SET_NULL, null=True, related_name="meals")
 
     eaten_at = models.DateTimeField()
-    timezone_offset = models.SmallIntegerField()
-    local_date = models.DateField()
     meal_type = models.CharField(max_length=10, choices=MealType)
     dish_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
 
@@ -94,6 +96,9 @@ class MealLog(BaseModel):
     nutrition_coverage = models.JSONField()
     is_nutrition_outdated = models.BooleanField(default=False)
     ingredients_digest = models.CharField(max_length=64, blank=True)
+
+    time_field = "eaten_at"
+    tombstone_model = MealTombstone
 
     class Meta:
         indexes = [models.Index(fields=["user", "local_date"])]
@@ -116,7 +121,3 @@ class Ingredient(BaseModel):
 
     class Meta:
         ordering = ("position",)
-
-
-class MealTombstone(EntryTombstone):
-    pass

@@ -1,5 +1,5 @@
 from collections import Counter
-from datetime import date, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -15,11 +15,8 @@ FREQUENT_MEAL_PERIOD = timedelta(days=60)
 MAX_FREQUENT_MEAL_COUNT = 8
 
 
-def get_meals(
-    user: User, start_date: date = date.min, end_date: date = date.max
-) -> QuerySet[MealLog]:
-    meals = user.meals.filter(local_date__range=(start_date, end_date))
-    return meals.select_related("photo__analysis").prefetch_related("ingredients")
+def get_meals(user: User) -> QuerySet[MealLog]:
+    return user.meals.select_related("photo__analysis").prefetch_related("ingredients")
 
 
 def get_meal(user: User, meal_id: UUID) -> MealLog:
@@ -49,8 +46,8 @@ def get_frequent_meals(user: User) -> list[MealLog]:
 def get_photo_analysis(user: User, analysis_id: UUID) -> Analysis:
     try:
         return user.analyses.get(id=analysis_id, parent=None, finished_at__isnull=False)
-    except Analysis.DoesNotExist:
-        raise AnalysisNotFoundError from None
+    except Analysis.DoesNotExist as error:
+        raise AnalysisNotFoundError from error
 
 
 def find_analysis_of_rows(photo_analysis: Analysis, ingredients_digest: str) -> Analysis | None:

@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from bellyleaf.common.pagination import PageSerializer
 from bellyleaf.common.serializers import CamelCaseSerializer, EntryTimeField, TimezoneOffsetField
-from bellyleaf.ingredients.catalog import get_food
+from bellyleaf.ingredients.catalog import get_food_icon
 from bellyleaf.meals.ingredient_rows import IngredientRow, get_distinct_plants
 from bellyleaf.meals.models import (
     MAX_AMOUNT,
@@ -96,8 +96,7 @@ class MealIngredientSerializer(CamelCaseSerializer):
     confidence = serializers.FloatField(allow_null=True)
 
     def get_icon(self, row: Ingredient | IngredientRow) -> str | None:
-        food = get_food(row.ingredient_key) if row.ingredient_key else None
-        return food.icon if food else None
+        return get_food_icon(row.ingredient_key)
 
 
 class NutritionEstimateSerializer(CamelCaseSerializer):

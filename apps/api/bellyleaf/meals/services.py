@@ -4,19 +4,13 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
-from rest_framework.exceptions import NotFound
 
 from bellyleaf.accounts.models import User
-from bellyleaf.common.errors import EntryDeletedError
-from bellyleaf.common.timezones import to_local_date
+from bellyleaf.common.entries import delete_entry, get_or_build_entry
 from bellyleaf.meals.ingredient_rows import IngredientRow, compute_ingredients_digest
-from bellyleaf.meals.models import Analysis, Ingredient, MealLog, MealSource, MealTombstone
+from bellyleaf.meals.models import Analysis, Ingredient, MealLog, MealSource
 from bellyleaf.meals.nutrition import NutritionTotals, calculate_catalog_nutrition
-from bellyleaf.meals.selectors import (
-    find_analysis_of_rows,
-    get_meal,
-    get_photo_analysis,
-)
+from bellyleaf.meals.selectors import find_analysis_of_rows, get_meal, get_photo_analysis
 from bellyleaf.photo_storage.selectors import get_owned_photo
 
 
@@ -34,16 +28,12 @@ class MealInput:
 @transaction.atomic
 def save_meal(user: User, meal_id: UUID, meal_input: MealInput) -> MealLog:
     """Create or replace the meal. An AI meal keeps its analysis when `analysis_id` is None."""
-    meal = _get_or_build_meal(user, meal_id)
+    meal = get_or_build_entry(MealLog, user.id, meal_id)
+    meal.set_time(meal_input.eaten_at, meal_input.timezone_offset)
     meal.dish_name = meal_input.dish_name
     meal.meal_type = meal_input.meal_type
     meal.photo = get_owned_photo(user, meal_input.photo_key) if meal_input.photo_key else None
     meal.ingredients_digest = compute_ingredients_digest(meal_input.ingredients)
-    # An unchanged time keeps its local date, also when the edit comes from another time zone.
-    if meal.eaten_at != meal_input.eaten_at:
-        meal.eaten_at = meal_input.eaten_at
-        meal.timezone_offset = meal_input.timezone_offset
-        meal.local_date = to_local_date(meal_input.eaten_at, meal_input.timezone_offset)
     if meal_input.analysis_id and meal_input.analysis_id != meal.analysis_id:
         _attach_analysis(meal, get_photo_analysis(user, meal_input.analysis_id))
     meal.edited_after_ai = _differs_from_analysis(meal)
@@ -55,21 +45,7 @@ def save_meal(user: User, meal_id: UUID, meal_input: MealInput) -> MealLog:
 
 
 def delete_meal(user: User, meal_id: UUID) -> None:
-    # An unknown id gets a tombstone too: the PUT that creates the meal may still be in transit.
-    with transaction.atomic():
-        MealTombstone.objects.get_or_create(user=user, entry_id=meal_id)
-        deleted_count, _ = user.meals.filter(id=meal_id).delete()
-    if deleted_count == 0:
-        raise NotFound
-
-
-def _get_or_build_meal(user: User, meal_id: UUID) -> MealLog:
-    if MealTombstone.objects.filter(user=user, entry_id=meal_id).exists():
-        raise EntryDeletedError
-    meal = MealLog.objects.select_related("analysis").filter(id=meal_id).first()
-    if meal and meal.user_id != user.id:
-        raise NotFound
-    return meal or MealLog(id=meal_id, user=user)
+    delete_entry(MealLog, user.id, meal_id)
 
 
 def _attach_analysis(meal: MealLog, analysis: Analysis) -> None:

@@ -7,13 +7,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from bellyleaf.accounts.authentication import get_request_user
-from bellyleaf.common.pagination import (
-    CURSOR_PARAMETER,
-    DATE_RANGE_PAGE_SIZE,
-    PAGE_SIZE,
-    Page,
-    get_page,
-)
+from bellyleaf.common.entries import get_entry_page
+from bellyleaf.common.pagination import CURSOR_PARAMETER, Page
 from bellyleaf.common.serializers import OptionalDateRangeQuerySerializer, validate_input
 from bellyleaf.common.timezones import get_timezone_offset
 from bellyleaf.meals.analyses import analyze_photo, reanalyze_meal
@@ -38,9 +33,7 @@ class MealListView(APIView):
         responses=MealPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        date_range = validate_input(OptionalDateRangeQuerySerializer, request.query_params)
-        meals = get_meals(get_request_user(request), **date_range)
-        page = get_page(meals, request, page_size=DATE_RANGE_PAGE_SIZE if date_range else PAGE_SIZE)
+        page = get_entry_page(get_meals(get_request_user(request)), request)
         return Response(MealPageSerializer(page).data)
 
 

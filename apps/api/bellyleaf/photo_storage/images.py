@@ -21,7 +21,7 @@ def render_photo_sizes(file: IO[bytes]) -> dict[PhotoSize, bytes]:
     if len(content) > MAX_PHOTO_BYTES:
         raise PhotoTooLargeError(f"file must be at most {MAX_PHOTO_BYTES} bytes.")
     try:
-        image = _convert_to_srgb(_decode_upright(content))
+        image = _convert_to_srgb(_decode_upright_image(content))
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(f"file must have at most {MAX_PIXEL_COUNT} pixels.") from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -29,7 +29,7 @@ def render_photo_sizes(file: IO[bytes]) -> dict[PhotoSize, bytes]:
     return {size: _encode_jpeg(image, pixels) for size, pixels in LONG_SIDE_PIXELS.items()}
 
 
-def _decode_upright(content: bytes) -> Image.Image:
+def _decode_upright_image(content: bytes) -> Image.Image:
     # The JPEG plugin also reads the first frame of an iPhone's MPO file.
     image = Image.open(BytesIO(content), formats=["JPEG"])
     if image.width * image.height > MAX_PIXEL_COUNT:

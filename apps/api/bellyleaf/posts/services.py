@@ -9,7 +9,7 @@ from django.utils import timezone
 from bellyleaf.accounts.models import User
 from bellyleaf.common.errors import RateLimitedError
 from bellyleaf.common.events import get_post_group_name, get_user_group_name, publish_event
-from bellyleaf.ingredients.catalog import get_food
+from bellyleaf.ingredients.catalog import get_food_icon
 from bellyleaf.meals.models import Ingredient, MealLog, MealSource
 from bellyleaf.notifications.models import NotificationType
 from bellyleaf.notifications.services import send_notification
@@ -119,13 +119,12 @@ def _record_publication(author: User) -> None:
 
 
 def _copy_ingredient(ingredient: Ingredient) -> dict[str, Any]:
-    food = get_food(ingredient.ingredient_key) if ingredient.ingredient_key else None
     return {
         "name": ingredient.name,
         "amount": ingredient.amount,
         "unit": ingredient.unit,
         "ingredientKey": ingredient.ingredient_key,
-        "icon": food.icon if food else None,
+        "icon": get_food_icon(ingredient.ingredient_key),
     }
 
 

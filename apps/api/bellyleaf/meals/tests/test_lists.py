@@ -25,6 +25,15 @@ def test_date_range_includes_both_ends(api_client, user):
     assert sorted(get_dish_names(response)) == ["Day 4", "Day 5"]
 
 
+def test_list_is_ordered_by_meal_time_not_creation_time(api_client, user):
+    create_past_meal(user, "Later", age_days=1)
+    create_past_meal(user, "Earlier", age_days=2)
+
+    response = api_client.get("/meals")
+
+    assert get_dish_names(response) == ["Later", "Earlier"]
+
+
 def test_list_without_dates_includes_old_meals(api_client, user):
     create_past_meal(user, "Soup", age_days=900)
 
