@@ -1,6 +1,19 @@
-import { createPatternReport, ONION_PATTERN } from '@/testing/reportFixtures';
+import { createPatternReport, createReportSummary, ONION_PATTERN } from '@/testing/reportFixtures';
 
-import { describeCompanions, describePattern, explainMissingPatterns } from './reports';
+import {
+  describeChange,
+  describeCompanions,
+  describePattern,
+  explainMissingPatterns,
+} from './reports';
+
+test('a previous period without meals is not treated as a count of zero', () => {
+  const summary = createReportSummary({ previous: createReportSummary({ mealCount: 0 }) });
+
+  const description = describeChange(summary, 'weeklyPlantCount', 'the week before');
+
+  expect(description).toBe('Nothing logged the week before');
+});
 
 test.each([
   [2.5, 'lower'],

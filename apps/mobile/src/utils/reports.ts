@@ -1,4 +1,4 @@
-import type { AverageRange, Pattern, PatternReport } from '@/api/generated';
+import type { AverageRange, Pattern, PatternReport, ReportSummary } from '@/api/generated';
 
 import { formatRange } from './nutrition';
 import type { PeriodUnit } from './reportPeriods';
@@ -12,11 +12,14 @@ export function describePreviousPeriod(unit: PeriodUnit, isInProgress: boolean):
 }
 
 export function describeChange(
-  count: number,
-  previousCount: number,
+  summary: ReportSummary,
+  countName: 'mealCount' | 'distinctIngredientCount' | 'weeklyPlantCount',
   previousLabel: string,
 ): string {
-  const difference = count - previousCount;
+  if (summary.previous.mealCount === 0) {
+    return `Nothing logged ${previousLabel}`;
+  }
+  const difference = Math.round(summary[countName]) - Math.round(summary.previous[countName]);
   if (difference === 0) {
     return `Same as ${previousLabel}`;
   }

@@ -17,12 +17,12 @@ const SCALE_OPTIONS = [
 ] as const;
 
 const SCALES = {
-  comfort: { name: 'Comfort', ticks: [1, 3, 5], legend: '1 is very bad, 5 is great.' },
-  bloating: { name: 'Bloating', ticks: [0, 1, 2, 3], legend: '0 is none, 3 is strong.' },
+  comfort: { name: 'Comfort', ticks: [1, 3, 5], legend: '1 = very bad, 5 = great' },
+  bloating: { name: 'Bloating', ticks: [0, 1, 2, 3], legend: '0 = none, 3 = strong' },
   stoolForm: {
     name: 'Stool form',
     ticks: [1, 4, 7],
-    legend: '1 is hard, 4 is smooth, 7 is watery.',
+    legend: '1 = hard, 4 = smooth, 7 = watery',
   },
 };
 
@@ -33,7 +33,7 @@ export function GutScoresCard({ scores, period }: { scores: GutScores; period: R
   const description =
     average === null
       ? `No ${name.toLowerCase()} recorded in this ${period.unit}.`
-      : `${name} averaged ${formatScore(average)} over ${formatCount(days.length, 'recorded day')}. ${legend}`;
+      : `${name} averaged ${formatScore(average)} over ${formatCount(days.length, 'recorded day')} (${legend}).`;
 
   return (
     <ReportCard title="Gut scores" isPrivate>

@@ -8,11 +8,11 @@ import { radius, spacing, useTheme } from '@/theme';
 
 // These are fixed illustrations. The server sends a Free account none of the real data.
 const LINE_POINTS = [
-  [8, 36],
-  [30, 20],
+  [8, 38],
+  [30, 12],
   [52, 44],
-  [74, 22],
-  [96, 10],
+  [74, 24],
+  [96, 32],
 ];
 const RING_RADIUS = 23;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
@@ -55,7 +55,7 @@ export function GutScoresPreview() {
 export function LowComfortPreview() {
   return (
     <View style={styles.row}>
-      <FoodIcon name="bowl" size={44} />
+      <FoodIcon name="curry" size={44} />
       <ComfortFace comfort={2} size={40} />
     </View>
   );

@@ -17,7 +17,7 @@ export function LowComfortCard({ days, unit }: { days: LowComfortDay[]; unit: Pe
   return (
     <ReportCard title="Near low-comfort days" isPrivate>
       {days.length === 0 && (
-        <AppText variant="bodySmall">{`No day with comfort 1 or 2 in this ${unit}.`}</AppText>
+        <AppText variant="bodySmall">{`No low comfort recorded in this ${unit}.`}</AppText>
       )}
       {visibleDays.map((day) => (
         <LowComfortDayRow key={day.date} day={day} />

@@ -26,8 +26,7 @@ interface PlantVarietyCardProps {
 export function PlantVarietyCard({ summary, unit, previousLabel }: PlantVarietyCardProps) {
   const sheet = useSheet();
   const plantCount = Math.round(summary.weeklyPlantCount);
-  const previousCount = Math.round(summary.previous.weeklyPlantCount);
-  const change = describeChange(plantCount, previousCount, previousLabel);
+  const change = describeChange(summary, 'weeklyPlantCount', previousLabel);
   const description = unit === 'month' ? `In an average week. ${change}` : change;
   const iconNames = [...new Set(summary.plants.map(({ icon }) => icon))].slice(0, MAX_ICON_COUNT);
 

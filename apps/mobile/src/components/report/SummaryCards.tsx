@@ -13,7 +13,7 @@ import { PlantVarietyCard } from './PlantVarietyCard';
 
 export function SummaryCards({ summary, unit }: { summary: ReportSummary; unit: PeriodUnit }) {
   const { openRecordSheet } = useRecordSheet();
-  const { mealCount, distinctIngredientCount: ingredientCount, isInProgress, previous } = summary;
+  const { mealCount, distinctIngredientCount: ingredientCount, isInProgress } = summary;
   const previousLabel = describePreviousPeriod(unit, isInProgress);
 
   if (mealCount === 0) {
@@ -36,16 +36,12 @@ export function SummaryCards({ summary, unit }: { summary: ReportSummary; unit: 
         <CountCard
           count={mealCount}
           label={mealCount === 1 ? 'meal logged' : 'meals logged'}
-          comparison={describeChange(mealCount, previous.mealCount, previousLabel)}
+          comparison={describeChange(summary, 'mealCount', previousLabel)}
         />
         <CountCard
           count={ingredientCount}
           label={ingredientCount === 1 ? 'ingredient' : 'ingredients'}
-          comparison={describeChange(
-            ingredientCount,
-            previous.distinctIngredientCount,
-            previousLabel,
-          )}
+          comparison={describeChange(summary, 'distinctIngredientCount', previousLabel)}
         />
       </View>
       <FiberCard summary={summary} previousLabel={previousLabel} />

@@ -155,7 +155,7 @@ describe('Premium', () => {
 
     const chart = selectNextDay(/^Comfort/);
 
-    expect(chart).toHaveAccessibilityValue({ text: 'Mon, Jan 4: 2.5 (2 to 3)' });
+    expect(chart).toHaveAccessibilityValue({ text: 'Mon, Jan 4: score 2.5 (2 to 3)' });
   });
 
   test.each([

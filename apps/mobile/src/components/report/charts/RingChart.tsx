@@ -41,6 +41,7 @@ export function RingChart({ segments, trackColor, value, caption }: RingChartPro
       <Canvas style={styles.canvas}>
         <Path {...strokeProps} color={colors[trackColor]} />
         {segments.map(({ fraction, color }, index) => {
+          if (fraction === 0) return null;
           const start = sumFractions(segments.slice(0, index));
           return (
             <Path

@@ -14,7 +14,7 @@ function describeDay({ score }: { score: DailyScore | undefined }): string {
   if (!score) {
     return 'not recorded';
   }
-  const average = formatScore(score.average);
+  const average = `score ${formatScore(score.average)}`;
   return score.min === score.max ? average : `${average} (${score.min} to ${score.max})`;
 }
 
