@@ -1,4 +1,6 @@
-"""Finds the public key of an identity provider's token."""
+"""Verifies the tokens of an identity provider that publishes its keys."""
+
+from typing import Any
 
 import httpx
 import jwt
@@ -7,14 +9,29 @@ from django.core.cache import cache
 # Short, so that a rotated key is accepted soon, while an unknown `kid` never causes a request.
 KEY_SET_CACHE_SECONDS = 300
 REQUEST_TIMEOUT_SECONDS = 5
+CLOCK_SKEW_SECONDS = 30
 
 
 class KeySetUnavailableError(Exception):
     pass
 
 
-def get_signing_key(jwks_url: str, token: str) -> jwt.PyJWK:
-    """Return the key that the `kid` of `token` names, or raise `jwt.InvalidTokenError`."""
+def verify_provider_token(
+    token: str, *, jwks_url: str, issuer: str, audience: str, required_claims: list[str]
+) -> dict[str, Any]:
+    """Return the claims of `token`, or raise `jwt.PyJWTError` or `KeySetUnavailableError`."""
+    return jwt.decode(
+        token,
+        _get_signing_key(jwks_url, token),
+        algorithms=["RS256"],
+        issuer=issuer,
+        audience=audience,
+        leeway=CLOCK_SKEW_SECONDS,
+        options={"require": ["exp", *required_claims]},
+    )
+
+
+def _get_signing_key(jwks_url: str, token: str) -> jwt.PyJWK:
     key_id = jwt.get_unverified_header(token).get("kid")
     for key in _get_key_set(jwks_url).keys:
         if key.key_id == key_id:

@@ -7,9 +7,7 @@ import jwt
 from django.conf import settings
 
 from bellyleaf.accounts.errors import AppleUnavailableError, InvalidAppleTokenError
-from bellyleaf.common.jwks import KeySetUnavailableError, get_signing_key
-
-CLOCK_SKEW_SECONDS = 30
+from bellyleaf.common.jwks import CLOCK_SKEW_SECONDS, KeySetUnavailableError, verify_provider_token
 
 
 @dataclass(frozen=True)
@@ -21,7 +19,7 @@ class AppleIdentity:
 
 
 def verify_identity_token(identity_token: str, nonce: str) -> AppleIdentity:
-    """The app gives Apple only the SHA-256 of `nonce`, so the token alone signs nobody in."""
+    """The app gives Apple only the SHA-256 of `nonce`, so the token alone is no credential."""
     claims = _decode_claims(identity_token)
     if claims["nonce"] != sha256(nonce.encode()).hexdigest():
         raise InvalidAppleTokenError("The nonce claim of identityToken is not the hash of nonce.")
@@ -37,14 +35,12 @@ def _decode_claims(identity_token: str) -> dict[str, Any]:
     if not settings.APPLE_CLIENT_ID:
         raise AppleUnavailableError("APPLE_CLIENT_ID is not set.")
     try:
-        return jwt.decode(
+        return verify_provider_token(
             identity_token,
-            get_signing_key(settings.APPLE_KEYS_URL, identity_token),
-            algorithms=["RS256"],
-            audience=settings.APPLE_CLIENT_ID,
+            jwks_url=settings.APPLE_KEYS_URL,
             issuer=settings.APPLE_ISSUER,
-            leeway=CLOCK_SKEW_SECONDS,
-            options={"require": ["exp", "sub", "nonce"]},
+            audience=settings.APPLE_CLIENT_ID,
+            required_claims=["sub", "nonce"],
         )
     except jwt.PyJWTError as error:
         raise InvalidAppleTokenError(f"identityToken failed verification: {error}") from error

@@ -3,7 +3,7 @@ from django.conf import settings
 
 from bellyleaf.billing.errors import InvalidStoreDataError, StoreUnreachableError
 from bellyleaf.billing.validation import require_settings
-from bellyleaf.common.jwks import KeySetUnavailableError, get_signing_key
+from bellyleaf.common.jwks import KeySetUnavailableError, verify_provider_token
 
 GOOGLE_JWKS_URL = "https://www.googleapis.com/oauth2/v3/certs"
 GOOGLE_ISSUER = "https://accounts.google.com"
@@ -14,13 +14,12 @@ def authenticate_push(authorization_header: str) -> None:
     require_settings("GOOGLE_PLAY_PUSH_AUDIENCE", "GOOGLE_PLAY_PUSH_EMAIL")
     token = authorization_header.removeprefix("Bearer ")
     try:
-        claims = jwt.decode(
+        claims = verify_provider_token(
             token,
-            get_signing_key(GOOGLE_JWKS_URL, token),
-            algorithms=["RS256"],
-            audience=settings.GOOGLE_PLAY_PUSH_AUDIENCE,
+            jwks_url=GOOGLE_JWKS_URL,
             issuer=GOOGLE_ISSUER,
-            options={"require": ["exp", "email", "email_verified"]},
+            audience=settings.GOOGLE_PLAY_PUSH_AUDIENCE,
+            required_claims=["email", "email_verified"],
         )
     except jwt.PyJWTError as error:
         raise InvalidStoreDataError(f"The bearer token failed verification: {error}") from error

@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from bellyleaf.billing.tests.google_play_data import (
     PURCHASE_TOKEN,
@@ -130,6 +133,13 @@ def test_invalid_push_token_is_refused(anonymous_client, user, google_play, opti
 
     assert get_error(response) == (400, "store_data_invalid")
     assert get_premium_until(user) is None
+
+
+def test_push_token_issued_slightly_in_the_future_is_accepted(anonymous_client, user, google_play):
+    google_play.set_purchase(user)
+    push_token = create_push_token(iat=timezone.now() + timedelta(seconds=10))
+
+    assert post_notification(anonymous_client, push_token=push_token).status_code == 204
 
 
 @pytest.mark.usefixtures("google_play")
