@@ -37,3 +37,9 @@ def run_in_parallel(function, call_count):
 
     with ThreadPoolExecutor(call_count) as executor:
         return list(executor.map(call_function, range(call_count)))
+
+
+def get_table_scans(query_plan):
+    """Ignore `user_inactive_index`, which holds only the hidden and deleted users."""
+    steps = query_plan.splitlines()
+    return [step for step in steps if "SCAN" in step and "user_inactive_index" not in step]

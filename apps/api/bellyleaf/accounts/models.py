@@ -11,6 +11,8 @@ MIN_HANDLE_LENGTH = 3
 MAX_HANDLE_LENGTH = 20
 MAX_DISPLAY_NAME_LENGTH = 50
 
+INACTIVE_USER_FILTER = models.Q(hidden_at__isnull=False) | models.Q(deleted_at__isnull=False)
+
 
 class Role(models.TextChoices):
     MEMBER = "member"
@@ -42,6 +44,13 @@ class User(BaseModel, AbstractBaseUser):
 
     class Meta:
         constraints = [models.UniqueConstraint(Lower("handle"), name="unique_lowercase_handle")]
+        indexes = [
+            models.Index(
+                fields=["id", "hidden_at", "deleted_at"],
+                condition=INACTIVE_USER_FILTER,
+                name="user_inactive_index",
+            ),
+        ]
 
     def __str__(self) -> str:
         return str(self.id)

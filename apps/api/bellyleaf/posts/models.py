@@ -45,9 +45,13 @@ class Post(BaseModel):
     search_text = models.TextField(blank=True)
 
     class Meta:
+        # The fields after `id` let a search or a count read the index alone.
         indexes = [
-            models.Index(fields=["-created_at", "-id"], name="post_feed_index"),
-            models.Index(fields=["author", "-created_at", "-id"], name="post_author_index"),
+            models.Index(fields=["-created_at", "-id", "search_text"], name="post_feed_index"),
+            models.Index(
+                fields=["author", "-created_at", "-id", "status", "visibility"],
+                name="post_author_index",
+            ),
         ]
 
 
@@ -58,7 +62,7 @@ class PostSearchWord(models.Model):
     word = models.TextField()
 
     class Meta:
-        indexes = [models.Index(fields=["word"], name="post_search_word_index")]
+        indexes = [models.Index(fields=["word", "post"], name="post_search_word_index")]
 
 
 class Publication(BaseModel):
@@ -74,7 +78,11 @@ class Comment(BaseModel):
     status = models.CharField(max_length=16, choices=ContentStatus, default=ContentStatus.VISIBLE)
 
     class Meta:
-        indexes = [models.Index(fields=["post", "-created_at", "-id"], name="comment_post_index")]
+        indexes = [
+            models.Index(
+                fields=["post", "-created_at", "-id", "author", "status"], name="comment_post_index"
+            )
+        ]
 
 
 class Reaction(BaseModel):

@@ -3,24 +3,25 @@
 Model instances and nested serializers would take longer than the rest of a feed request.
 """
 
-from functools import lru_cache
+from functools import cache
 from typing import Any
 
-from django.db.models import Count, Exists, OuterRef, QuerySet, Subquery
+from django.db.models import Count, Expression, OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import JSONArray
 
-from bellyleaf.posts.models import Post, Reaction, ReactionKind
+from bellyleaf.common.expressions import ViewerId
+from bellyleaf.posts.models import Post, ReactionKind
 from bellyleaf.posts.selectors import ViewerScope, get_content_status
-
-# One cached queryset takes about 70 kB.
-QUERYSET_CACHE_SIZE = 256
+from bellyleaf.relationships.selectors import BLOCKED_USER_IDS
 
 
-def get_post_rows(scope: ViewerScope) -> QuerySet[Post, Any]:
-    """Return the visible posts, with counts of the comments and reactions that are visible."""
-    return _build_post_rows(scope).all()
+def get_post_rows() -> QuerySet[Post, Any]:
+    """Return the visible posts with their counts. Evaluate the result inside `bind_viewer`."""
+    return _build_post_rows().all()
 
 
 def serialize_post_row(row: dict[str, Any]) -> dict[str, Any]:
+    save_count, want_count, own_save_count, own_want_count = row["reaction_counts"] or (0, 0, 0, 0)
     return {
         "id": row["id"],
         "userId": row["author_id"],
@@ -39,23 +40,28 @@ def serialize_post_row(row: dict[str, Any]) -> dict[str, Any]:
         "status": get_content_status(row["status"], row["author__hidden_at"]),
         "counts": {
             "comments": row["comment_count"] or 0,
-            "saves": row["save_count"] or 0,
-            "wants": row["want_count"] or 0,
+            "saves": save_count,
+            "wants": want_count,
         },
-        "isSaved": row["is_saved"],
-        "isWanted": row["is_wanted"],
+        "isSaved": own_save_count > 0,
+        "isWanted": own_want_count > 0,
         "createdAt": row["created_at"],
     }
 
 
-@lru_cache(maxsize=QUERYSET_CACHE_SIZE)
-def _build_post_rows(scope: ViewerScope) -> QuerySet[Post, Any]:
-    """The ORM takes as long to build this queryset as to run it.
+@cache
+def _build_post_rows() -> QuerySet[Post, Any]:
+    """The ORM takes longer to build this queryset than to run it, so it is built once.
 
-    The cache holds no rows: the queryset is never evaluated, and callers receive a copy.
+    The cache holds no rows and no viewer: the queryset is never evaluated, only copied.
     """
-    reactions = scope.get_reactions()
-    viewer_reactions = Reaction.objects.filter(post=OuterRef("id"), user=scope.viewer)
+    scope = ViewerScope(ViewerId(), BLOCKED_USER_IDS)
+    reaction_counts = JSONArray(
+        Count("user", filter=Q(kind=ReactionKind.SAVE)),
+        Count("user", filter=Q(kind=ReactionKind.WANT)),
+        Count("user", filter=Q(kind=ReactionKind.SAVE, user=scope.viewer_id)),
+        Count("user", filter=Q(kind=ReactionKind.WANT, user=scope.viewer_id)),
+    )
     return scope.get_posts().values(
         "id",
         "created_at",
@@ -71,15 +77,12 @@ def _build_post_rows(scope: ViewerScope) -> QuerySet[Post, Any]:
         "visibility",
         "ai_assisted",
         "status",
-        comment_count=_build_count(scope.get_comments()),
-        save_count=_build_count(reactions.filter(kind=ReactionKind.SAVE)),
-        want_count=_build_count(reactions.filter(kind=ReactionKind.WANT)),
-        is_saved=Exists(viewer_reactions.filter(kind=ReactionKind.SAVE)),
-        is_wanted=Exists(viewer_reactions.filter(kind=ReactionKind.WANT)),
+        comment_count=_aggregate_by_post(scope.get_comments(), Count("*")),
+        reaction_counts=_aggregate_by_post(scope.get_reactions(), reaction_counts),
     )
 
 
-def _build_count(rows: QuerySet[Any]) -> Subquery:
-    """Count the `rows` of the outer post. The result is null when there are none."""
+def _aggregate_by_post(rows: QuerySet[Any], aggregate: Expression) -> Subquery:
+    """Apply `aggregate` to the `rows` of the outer post. The result is null when there are none."""
     post_group = rows.filter(post=OuterRef("id")).values("post")
-    return Subquery(post_group.annotate(row_count=Count("*")).values("row_count"))
+    return Subquery(post_group.annotate(result=aggregate).values("result"))

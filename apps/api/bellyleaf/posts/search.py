@@ -8,7 +8,8 @@ from django.db.models import QuerySet
 from bellyleaf.common.text import get_prefix_range, split_search_terms, split_words
 from bellyleaf.posts.models import Post, PostSearchWord
 
-RARE_TERM_MATCH_LIMIT = 500
+MAX_INDEXED_MATCH_COUNT = 5000
+MAX_CANDIDATE_COUNT = 300
 
 
 def build_search_text(names: Iterable[str]) -> str:
@@ -25,8 +26,8 @@ def index_posts(posts: Iterable[Post]) -> None:
 def search_posts(posts: QuerySet[Post, Any], text: str) -> QuerySet[Post, Any]:
     """Keep the posts in which every term of `text` starts a word.
 
-    A frequent term fills a page after a short newest-first scan. A rare term would scan the whole
-    table, so the word index supplies its few candidates instead.
+    Frequent matches fill a page after a short newest-first scan. Rare matches would need a scan of
+    every post, so the word index supplies their few candidates instead.
     """
     terms = split_search_terms(text)
     if not terms:
@@ -34,7 +35,18 @@ def search_posts(posts: QuerySet[Post, Any], text: str) -> QuerySet[Post, Any]:
 
     for term in terms:
         posts = posts.filter(search_text__contains=f" {term}")
-        matches = PostSearchWord.objects.filter(word__range=get_prefix_range(term))
-        if not matches[RARE_TERM_MATCH_LIMIT:].exists():
-            posts = posts.filter(id__in=matches.values("post_id"))
-    return posts
+    candidate_ids = _find_candidate_ids(terms)
+    return posts if candidate_ids is None else posts.filter(id__in=candidate_ids)
+
+
+def _find_candidate_ids(terms: list[str]) -> QuerySet[PostSearchWord, Any] | None:
+    """Return the posts that match every infrequent term, or None if they are too many to sort."""
+    term_matches = [
+        PostSearchWord.objects.filter(word__range=get_prefix_range(term)).values("post_id")
+        for term in terms
+    ]
+    infrequent_matches = [ids for ids in term_matches if not ids[MAX_INDEXED_MATCH_COUNT:].exists()]
+    if not infrequent_matches:
+        return None
+    candidate_ids = infrequent_matches[0].intersection(*infrequent_matches[1:])
+    return candidate_ids if candidate_ids.count() <= MAX_CANDIDATE_COUNT else None

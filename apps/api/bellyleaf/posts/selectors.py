@@ -1,6 +1,5 @@
 """The visibility rules for posts, comments and reactions. Every read goes through this module."""
 
-from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -9,46 +8,35 @@ from django.shortcuts import get_object_or_404
 
 from bellyleaf.accounts.models import User
 from bellyleaf.posts.models import Comment, ContentStatus, Post, Reaction, Visibility
-from bellyleaf.relationships.selectors import get_blocked_user_ids, get_followed_user_ids
+from bellyleaf.relationships.selectors import UserScope, get_blocked_user_ids, get_followed_user_ids
+
+IS_VISIBLE = Q(status=ContentStatus.VISIBLE)
 
 
-@dataclass(frozen=True)
-class ViewerScope:
+class ViewerScope(UserScope):
     """Builds the querysets of one viewer from a single read of that viewer's blocks."""
-
-    viewer: User
-    blocked_user_ids: frozenset[UUID]
 
     def get_posts(self) -> QuerySet[Post]:
         is_in_audience = Q(visibility=Visibility.PUBLIC) | Q(
-            author__in=get_followed_user_ids(self.viewer)
+            author__in=get_followed_user_ids(self.viewer_id)
         )
-        return Post.objects.filter(
-            self._build_filter("author", Q(is_in_audience, status=ContentStatus.VISIBLE))
-        )
+        return Post.objects.filter(self.build_user_filter("author", IS_VISIBLE, is_in_audience))
 
     def get_comments(self) -> QuerySet[Comment]:
         """The caller must restrict the result to posts from `get_posts`."""
-        return Comment.objects.filter(self._build_filter("author", Q(status=ContentStatus.VISIBLE)))
+        return Comment.objects.filter(self.build_user_filter("author", IS_VISIBLE))
 
     def get_reactions(self) -> QuerySet[Reaction]:
         """The caller must restrict the result to posts from `get_posts`."""
-        return Reaction.objects.filter(self._build_filter("user", Q()))
+        return Reaction.objects.filter(self.build_user_filter("user"))
 
     def build_post_filter(self) -> Exists:
         """Match the comments or reactions whose post is visible."""
         return Exists(self.get_posts().filter(id=OuterRef("post_id")))
 
-    def _build_filter(self, user_field: str, condition: Q) -> Q:
-        """Match the viewer's own rows, and active, unblocked users' rows that meet `condition`."""
-        condition &= Q((f"{user_field}__hidden_at", None), (f"{user_field}__deleted_at", None))
-        if self.blocked_user_ids:
-            condition &= ~Q((f"{user_field}__in", self.blocked_user_ids))
-        return Q((user_field, self.viewer.id)) | condition
-
 
 def get_viewer_scope(viewer: User) -> ViewerScope:
-    return ViewerScope(viewer, frozenset(get_blocked_user_ids(viewer)))
+    return ViewerScope(viewer.id, get_blocked_user_ids(viewer))
 
 
 def get_visible_posts(viewer: User) -> QuerySet[Post]:

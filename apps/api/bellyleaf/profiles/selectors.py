@@ -3,13 +3,13 @@ from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from bellyleaf.accounts.models import User
-from bellyleaf.posts.selectors import get_visible_posts
+from bellyleaf.posts.selectors import get_viewer_scope, get_visible_posts
 from bellyleaf.relationships.models import Follow
-from bellyleaf.relationships.selectors import get_followed_user_ids, get_visible_users
+from bellyleaf.relationships.selectors import UserScope, get_followed_user_ids
 
 MAX_SUGGESTION_COUNT = 10
 SUGGESTION_POST_COUNT = 200
@@ -34,21 +34,21 @@ class Profile(ProfileSummary):
 
 
 def get_profile(viewer: User, user_id: UUID) -> Profile:
-    visible_users = get_visible_users(viewer)
-    user = get_object_or_404(visible_users, id=user_id)
+    scope = get_viewer_scope(viewer)
+    user = get_object_or_404(scope.get_users(), id=user_id)
     [summary] = get_profile_summaries(viewer, [user])
     return Profile(
         **asdict(summary),
         is_follower=user.outgoing_follows.filter(followee=viewer).exists(),
         is_hidden=user.hidden_at is not None,
-        post_count=get_visible_posts(viewer).filter(author=user).count(),
-        follower_count=_filter_incoming_follows(user, visible_users).count(),
-        following_count=_filter_outgoing_follows(user, visible_users).count(),
+        post_count=scope.get_posts().filter(author=user).count(),
+        follower_count=_filter_incoming_follows(user, scope).count(),
+        following_count=_filter_outgoing_follows(user, scope).count(),
     )
 
 
 def get_profile_summaries(viewer: User, users: Sequence[User]) -> list[ProfileSummary]:
-    followed_ids = set(get_followed_user_ids(viewer).filter(followee__in=users))
+    followed_ids = set(get_followed_user_ids(viewer.id).filter(followee__in=users))
     return [
         ProfileSummary(
             id=user.id,
@@ -62,15 +62,15 @@ def get_profile_summaries(viewer: User, users: Sequence[User]) -> list[ProfileSu
 
 
 def get_incoming_follows(viewer: User, user_id: UUID) -> QuerySet[Follow]:
-    visible_users = get_visible_users(viewer)
-    user = get_object_or_404(visible_users, id=user_id)
-    return _filter_incoming_follows(user, visible_users).select_related("follower")
+    scope = get_viewer_scope(viewer)
+    user = get_object_or_404(scope.get_users(), id=user_id)
+    return _filter_incoming_follows(user, scope).select_related("follower")
 
 
 def get_outgoing_follows(viewer: User, user_id: UUID) -> QuerySet[Follow]:
-    visible_users = get_visible_users(viewer)
-    user = get_object_or_404(visible_users, id=user_id)
-    return _filter_outgoing_follows(user, visible_users).select_related("followee")
+    scope = get_viewer_scope(viewer)
+    user = get_object_or_404(scope.get_users(), id=user_id)
+    return _filter_outgoing_follows(user, scope).select_related("followee")
 
 
 def get_suggested_users(viewer: User) -> list[User]:
@@ -78,7 +78,7 @@ def get_suggested_users(viewer: User) -> list[User]:
     author_ids = (
         get_visible_posts(viewer)
         .exclude(author=viewer)
-        .exclude(author__in=get_followed_user_ids(viewer))
+        .exclude(author__in=get_followed_user_ids(viewer.id))
         .order_by("-created_at", "-id")
         .values_list("author_id", flat=True)
     )
@@ -88,9 +88,9 @@ def get_suggested_users(viewer: User) -> list[User]:
     return sorted(users, key=lambda user: ranked_ids.index(user.id))
 
 
-def _filter_incoming_follows(user: User, visible_users: QuerySet[User]) -> QuerySet[Follow]:
-    return user.incoming_follows.filter(Exists(visible_users.filter(id=OuterRef("follower_id"))))
+def _filter_incoming_follows(user: User, scope: UserScope) -> QuerySet[Follow]:
+    return user.incoming_follows.filter(scope.build_user_filter("follower"))
 
 
-def _filter_outgoing_follows(user: User, visible_users: QuerySet[User]) -> QuerySet[Follow]:
-    return user.outgoing_follows.filter(Exists(visible_users.filter(id=OuterRef("followee_id"))))
+def _filter_outgoing_follows(user: User, scope: UserScope) -> QuerySet[Follow]:
+    return user.outgoing_follows.filter(scope.build_user_filter("followee"))

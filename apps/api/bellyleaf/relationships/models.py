@@ -20,7 +20,9 @@ class Follow(BaseModel):
         ]
         indexes = [
             models.Index(fields=["follower", "-created_at", "-id"], name="follow_by_follower"),
-            models.Index(fields=["followee", "-created_at", "-id"], name="follow_by_followee"),
+            models.Index(
+                fields=["followee", "-created_at", "-id", "follower"], name="follow_by_followee"
+            ),
         ]
 
 

@@ -58,6 +58,16 @@ class Migration(migrations.Migration):
             model_name="usersearchword",
             constraint=models.UniqueConstraint(fields=("user", "word"), name="unique_user_word"),
         ),
+        migrations.AddIndex(
+            model_name="user",
+            index=models.Index(
+                condition=models.Q(
+                    ("hidden_at__isnull", False), ("deleted_at__isnull", False), _connector="OR"
+                ),
+                fields=["id", "hidden_at", "deleted_at"],
+                name="user_inactive_index",
+            ),
+        ),
         migrations.CreateModel(
             name="AppleNonce",
             fields=[

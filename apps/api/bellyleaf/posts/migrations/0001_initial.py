@@ -242,19 +242,26 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="post",
-            index=models.Index(fields=["-created_at", "-id"], name="post_feed_index"),
+            index=models.Index(
+                fields=["-created_at", "-id", "search_text"], name="post_feed_index"
+            ),
         ),
         migrations.AddIndex(
             model_name="post",
-            index=models.Index(fields=["author", "-created_at", "-id"], name="post_author_index"),
+            index=models.Index(
+                fields=["author", "-created_at", "-id", "status", "visibility"],
+                name="post_author_index",
+            ),
         ),
         migrations.AddIndex(
             model_name="comment",
-            index=models.Index(fields=["post", "-created_at", "-id"], name="comment_post_index"),
+            index=models.Index(
+                fields=["post", "-created_at", "-id", "author", "status"], name="comment_post_index"
+            ),
         ),
         migrations.AddIndex(
             model_name="postsearchword",
-            index=models.Index(fields=["word"], name="post_search_word_index"),
+            index=models.Index(fields=["word", "post"], name="post_search_word_index"),
         ),
         migrations.AddIndex(
             model_name="reaction",

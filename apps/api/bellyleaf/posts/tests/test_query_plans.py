@@ -4,14 +4,17 @@ from uuid import uuid4
 
 import pytest
 
+from bellyleaf.common.expressions import bind_viewer
 from bellyleaf.posts.rows import get_post_rows
 from bellyleaf.posts.search import search_posts
-from bellyleaf.posts.selectors import get_viewer_scope, get_visible_posts
+from bellyleaf.posts.selectors import get_visible_posts
+from tests.support import get_table_scans
 
 
 @pytest.fixture
 def post_rows(user):
-    return get_post_rows(get_viewer_scope(user))
+    with bind_viewer(user.id):
+        yield get_post_rows()
 
 
 def explain_page(queryset):
@@ -35,10 +38,16 @@ def test_profile_reads_posts_in_index_order(post_rows, other_user):
 def test_photo_access_scans_no_table(user):
     plan = get_visible_posts(user).filter(photo_id=uuid4()).explain()
 
-    assert "SCAN" not in plan
+    assert get_table_scans(plan) == []
+
+
+def test_post_with_counts_scans_no_table(post_rows):
+    plan = post_rows.filter(id=uuid4()).explain()
+
+    assert get_table_scans(plan) == []
 
 
 def test_search_for_rare_term_scans_no_table(post_rows):
     plan = explain_page(search_posts(post_rows, "kimchi"))
 
-    assert "SCAN" not in plan
+    assert get_table_scans(plan) == []

@@ -38,10 +38,22 @@ def test_post_with_two_matching_words_is_listed_once(api_client):
     assert search_post_ids(api_client, "chick") == get_ids(post)
 
 
-@pytest.mark.parametrize("match_limit", [5, 500], ids=["frequent term", "rare term"])
-def test_search_lists_all_matches_newest_first(api_client, monkeypatch, match_limit):
-    monkeypatch.setattr(search, "RARE_TERM_MATCH_LIMIT", match_limit)
+@pytest.mark.parametrize("max_candidate_count", [5, 500], ids=["frequent term", "rare term"])
+def test_search_lists_all_matches_newest_first(api_client, monkeypatch, max_candidate_count):
+    monkeypatch.setattr(search, "MAX_CANDIDATE_COUNT", max_candidate_count)
     posts = PostFactory.create_batch(23, dish_name="Lentil soup")
     PostFactory(dish_name="Lasagna")
 
     assert search_post_ids(api_client, "lentil") == get_ids(*reversed(posts))
+
+
+@pytest.mark.parametrize(
+    "max_match_count", [1, 2, 3], ids=["no indexed term", "one indexed term", "two indexed terms"]
+)
+def test_search_result_does_not_depend_on_term_frequency(api_client, monkeypatch, max_match_count):
+    monkeypatch.setattr(search, "MAX_INDEXED_MATCH_COUNT", max_match_count)
+    expected_post = PostFactory(dish_name="Lentil soup")
+    for dish_name in ["Lentil salad", "Miso soup", "Pea soup"]:
+        PostFactory(dish_name=dish_name)
+
+    assert search_post_ids(api_client, "lentil soup") == get_ids(expected_post)

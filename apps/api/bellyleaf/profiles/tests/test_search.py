@@ -5,6 +5,7 @@ from django.test.utils import CaptureQueriesContext
 from bellyleaf.accounts.search import MAX_MATCH_COUNT
 from bellyleaf.accounts.tests.factories import UserFactory
 from bellyleaf.profiles.tests.support import get_handles, parametrize_invisibility
+from tests.support import get_table_scans
 
 
 def search_handles(client, text):
@@ -81,8 +82,9 @@ def test_search_neither_scans_nor_sorts_a_table(api_client):
         search_handles(api_client, "mina park")
 
     with connection.cursor() as cursor:
-        query_plan = str(cursor.execute(f"EXPLAIN QUERY PLAN {queries[-1]['sql']}").fetchall())
+        steps = cursor.execute(f"EXPLAIN QUERY PLAN {queries[-1]['sql']}").fetchall()
+    query_plan = "\n".join(str(step) for step in steps)
 
     assert "user_search_word_index" in query_plan
-    assert "SCAN" not in query_plan
+    assert get_table_scans(query_plan) == []
     assert "TEMP B-TREE" not in query_plan

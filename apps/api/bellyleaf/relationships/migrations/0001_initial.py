@@ -95,7 +95,8 @@ class Migration(migrations.Migration):
                         fields=["follower", "-created_at", "-id"], name="follow_by_follower"
                     ),
                     models.Index(
-                        fields=["followee", "-created_at", "-id"], name="follow_by_followee"
+                        fields=["followee", "-created_at", "-id", "follower"],
+                        name="follow_by_followee",
                     ),
                 ],
                 "constraints": [
