@@ -200,7 +200,7 @@ REST_FRAMEWORK = {
         "bellyleaf.accounts.permissions.HasCompletedSetup",
     ],
     "DEFAULT_PARSER_CLASSES": ["bellyleaf.common.parsers.BoundedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["bellyleaf.common.renderers.PydanticJSONRenderer"],
     "DEFAULT_THROTTLE_CLASSES": ["bellyleaf.common.throttling.WriteRateThrottle"],
     "DEFAULT_THROTTLE_RATES": THROTTLE_RATES,
     "DEFAULT_METADATA_CLASS": None,
