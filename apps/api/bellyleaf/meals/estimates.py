@@ -51,7 +51,7 @@ def estimate_edited_rows(
     user_text = json.dumps({"dishName": dish_name, "ingredients": ingredients}, ensure_ascii=False)
     reply = _request_estimate(prompts.INGREDIENTS_SYSTEM_PROMPT, user_text)
     portions = [
-        _build_edited_portion(row, estimate, photo_rows)
+        _build_edited_portion(row, estimate, _has_photo_amount(row, rows, photo_rows))
         for row, estimate in zip(rows, _match_estimates(rows, reply.ingredients), strict=True)
     ]
     return AnalysisResult(dish_name, rows, sum_portions(portions))
@@ -85,12 +85,23 @@ def _match_estimates(
     return matches
 
 
+def _has_photo_amount(
+    row: IngredientRow, rows: Sequence[IngredientRow], photo_rows: Sequence[IngredientRow]
+) -> bool:
+    """Return whether `row`, one of `rows`, is a photo row that is unchanged or only renamed."""
+    other_names = {other.normalized_name for other in rows} - {row.normalized_name}
+    return any(
+        (photo_row.amount, photo_row.unit) == (row.amount, row.unit)
+        for photo_row in photo_rows
+        if photo_row.normalized_name not in other_names
+    )
+
+
 def _build_edited_portion(
-    row: IngredientRow, estimate: EstimatedIngredient | None, photo_rows: Sequence[IngredientRow]
+    row: IngredientRow, estimate: EstimatedIngredient | None, has_photo_amount: bool
 ) -> Portion | None:
     if estimate is None:
         return build_catalog_portion(row)
-    # Names are not compared: the amount of a row that was only renamed still comes from the photo.
-    if any((row.amount, row.unit) == (other.amount, other.unit) for other in photo_rows):
+    if has_photo_amount:
         return build_estimated_portion(row, estimate)
     return build_corrected_portion(row, estimate)

@@ -45,6 +45,19 @@ def test_renamed_row_keeps_the_uncertainty_of_the_photo(api_client, save_ai_meal
     assert meal["nutrition"]["kcal"] == {"min": 140, "max": 260}
 
 
+def test_entered_amount_that_equals_another_rows_is_still_a_correction(
+    api_client, save_ai_meal, model_endpoint
+):
+    meal = save_ai_meal(build_row(), build_row("Aunt Jo's relish"))
+    model_endpoint.return_value = create_estimate_response(
+        build_estimated_ingredient(), build_estimated_ingredient("Aunt Jo's relish")
+    )
+
+    meal = post_reanalysis(api_client, meal).json()
+
+    assert meal["nutrition"]["kcal"] == {"min": 140 + 180, "max": 260 + 220}
+
+
 def test_reanalysis_counts_as_an_analysis(api_client, save_ai_meal):
     meal = save_ai_meal(build_row(amount=150))
 
