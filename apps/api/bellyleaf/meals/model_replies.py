@@ -1,8 +1,8 @@
 """The JSON schema that the model endpoint receives, and against which its reply is validated."""
 
-from typing import Literal, Self
+from typing import Any, Literal, Self
 
-from pydantic import BaseModel, ConfigDict, Field, model_validator
+from pydantic import BaseModel, ConfigDict, Field, field_validator, model_validator
 from pydantic.alias_generators import to_camel
 
 from bellyleaf.meals.models import MAX_AMOUNT, MAX_INGREDIENT_COUNT, MAX_NAME_LENGTH, MIN_AMOUNT
@@ -44,3 +44,11 @@ class EstimatedIngredient(ReplyModel):
 class MealEstimate(ReplyModel):
     dish_name: str = Field(max_length=MAX_NAME_LENGTH)
     ingredients: list[EstimatedIngredient] = Field(max_length=MAX_INGREDIENT_COUNT)
+
+    @field_validator("ingredients", mode="before")
+    @classmethod
+    def remove_zero_amounts(cls, rows: Any) -> Any:
+        """Not every endpoint enforces `minimum`, and 0 g of salt must not fail the analysis."""
+        if not isinstance(rows, list):
+            return rows
+        return [row for row in rows if not (isinstance(row, dict) and row.get("amount") == 0)]

@@ -117,6 +117,16 @@ def test_impossible_reply_is_malformed(api_client, photo, model_endpoint, overri
     assert response.json()["code"] == "model_reply_malformed"
 
 
+def test_row_with_a_zero_amount_is_omitted(api_client, photo, model_endpoint):
+    model_endpoint.return_value = create_estimate_response(
+        build_estimated_ingredient("Rice", 150), build_estimated_ingredient("Salt", 0)
+    )
+
+    analysis = post_analysis(api_client, photo).json()
+
+    assert [row["name"] for row in analysis["ingredients"]] == ["Rice"]
+
+
 def test_failed_analysis_can_be_retried(api_client, photo, model_endpoint):
     model_endpoint.side_effect = [httpx.Response(503), create_estimate_response()]
     post_analysis(api_client, photo)
