@@ -3,6 +3,7 @@
 import math
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from operator import attrgetter
 from typing import TypedDict
 
 from bellyleaf.meals.ingredient_rows import IngredientRow
@@ -42,10 +43,8 @@ def calculate_catalog_nutrition(rows: Sequence[IngredientRow]) -> NutritionTotal
 
 def sum_portions(portions: Sequence[Portion | None]) -> NutritionTotals:
     """Sum the known figures. None stands for a row without figures, which lowers the coverage."""
-    known_portions = [portion for portion in portions if portion]
-    fiber_portions = [
-        portion for portion in known_portions if portion.nutrients_per_100g.fiber is not None
-    ]
+    known_portions = _select_known_portions(portions, "kcal")
+    fiber_portions = _select_known_portions(portions, "fiber")
     coverage = NutritionCoverage(
         ingredient_count=len(portions),
         covered_count=len(known_portions),
@@ -69,6 +68,17 @@ def round_range(minimum: float, maximum: float) -> NutrientRange:
     return NutrientRange(
         min=_round_bound(minimum, math.floor), max=_round_bound(maximum, math.ceil)
     )
+
+
+def _select_known_portions(portions: Sequence[Portion | None], nutrient_name: str) -> list[Portion]:
+    get_amount = attrgetter(f"nutrients_per_100g.{nutrient_name}")
+    known_portions = [
+        portion for portion in portions if portion and get_amount(portion) is not None
+    ]
+    # A partial sum of zero would report an unknown amount as zero.
+    if len(known_portions) < len(portions) and not any(map(get_amount, known_portions)):
+        return []
+    return known_portions
 
 
 def _sum_nutrient(portions: Sequence[Portion], nutrient_name: str) -> NutrientRange:

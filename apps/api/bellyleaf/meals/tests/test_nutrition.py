@@ -118,6 +118,22 @@ def test_manual_row_without_a_catalog_fiber_figure_has_unknown_fiber(api_client)
     assert estimate["nutrition"]["fiber"] is None
 
 
+def test_rows_without_fiber_do_not_turn_unknown_fiber_into_zero(api_client):
+    rows = [build_row(FOOD_WITHOUT_FIBER_FIGURE), build_row("Olive oil")]
+
+    assert calculate_nutrition(api_client, *rows)["nutrition"]["fiber"] is None
+
+
+def test_rows_without_energy_do_not_turn_unknown_nutrition_into_zero(api_client):
+    assert calculate_nutrition(api_client, build_row(), build_row("Water"))["nutrition"] is None
+
+
+def test_zero_is_reported_when_every_row_has_a_figure(api_client):
+    estimate = calculate_nutrition(api_client, build_row("Olive oil"))
+
+    assert estimate["nutrition"]["fiber"] == {"min": 0, "max": 0}
+
+
 def test_analysis_takes_fiber_from_the_model_when_the_catalog_has_none(analyze_ingredients):
     analysis = analyze_ingredients(build_estimated_ingredient(FOOD_WITHOUT_FIBER_FIGURE))
 
