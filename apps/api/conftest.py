@@ -1,5 +1,3 @@
-from io import BytesIO
-
 import pytest
 import respx
 from django.core.cache import cache
@@ -7,8 +5,7 @@ from rest_framework.test import APIClient
 
 from bellyleaf.accounts.sessions import start_session
 from bellyleaf.accounts.tests.factories import UserFactory
-from bellyleaf.photo_storage.services import store_photo
-from tests.support import create_jpeg
+from tests.support import create_photo
 
 
 class JsonClient(APIClient):
@@ -50,8 +47,20 @@ def api_client(create_client, user):
 
 
 @pytest.fixture
+def other_client(create_client, other_user):
+    return create_client(other_user)
+
+
+@pytest.fixture
 def photo(user):
-    return store_photo(user.id, BytesIO(create_jpeg()))
+    return create_photo(user)
+
+
+@pytest.fixture
+def avatar(user, photo):
+    user.avatar = photo
+    user.save()
+    return photo
 
 
 @pytest.fixture

@@ -7,11 +7,29 @@ import httpx
 from django.db import connection
 from PIL import Image
 
+from bellyleaf.photo_storage.services import store_photo
+
 
 def create_jpeg(size=(64, 48), color="green", mode="RGB", **save_options):
     output = BytesIO()
     Image.new(mode, size, color).save(output, "JPEG", **save_options)
     return output.getvalue()
+
+
+def create_photo(owner):
+    return store_photo(owner.id, BytesIO(create_jpeg()))
+
+
+def get_photo_status(client, photo):
+    return client.get(f"/media/{photo.id}").status_code
+
+
+def get_error(response):
+    return response.status_code, response.json().get("code")
+
+
+def get_used_count(client, limit_type):
+    return client.get("/me/usage").json()[limit_type]["usedCount"]
 
 
 def create_completion_response(reply, finish_reason="stop"):

@@ -21,7 +21,7 @@ def analyze_photo(client, photo):
     return client.post("/meals/analyze", {"photoKey": photo.id}).json()
 
 
-def test_photo_is_answered_with_a_sample_meal(api_client, photo):
+def test_photo_analysis_returns_a_sample_meal(api_client, photo):
     dish_names = [meal.dish_name for meal in SAMPLE_MEALS.values()]
 
     assert analyze_photo(api_client, photo)["dishName"] in dish_names
@@ -42,7 +42,7 @@ def test_failure_mode_gives_its_error(api_client, photo, mode, expected_code):
     assert analyze_photo(api_client, photo)["code"] == expected_code
 
 
-def test_slow_mode_outlasts_the_timeout(api_client, photo, settings):
+def test_slow_mode_exceeds_the_timeout(api_client, photo, settings):
     settings.MODEL_TIMEOUT_SECONDS = 0.1
     set_model_mode("slow")
 

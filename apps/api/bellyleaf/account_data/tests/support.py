@@ -1,4 +1,3 @@
-from io import BytesIO
 from uuid import uuid4
 
 from django.apps import apps
@@ -15,17 +14,12 @@ from bellyleaf.meals.models import MealTombstone
 from bellyleaf.meals.tests.factories import IngredientFactory, MealLogFactory
 from bellyleaf.moderation.models import ContentReport
 from bellyleaf.notifications.models import NotificationPrefs
-from bellyleaf.photo_storage.services import store_photo
 from bellyleaf.posts.models import ReactionKind, Visibility
 from bellyleaf.posts.services import add_reaction, create_comment, publish_post
 from bellyleaf.quotas.models import LimitType
 from bellyleaf.relationships.services import follow_user
 from bellyleaf.relationships.tests.factories import BlockFactory
-from tests.support import create_jpeg
-
-
-def create_photo(owner):
-    return store_photo(owner.id, BytesIO(create_jpeg()))
+from tests.support import create_photo
 
 
 def request_deletion(client, user):

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from bellyleaf.account_data.cleanup import UNUSED_PHOTO_LIFETIME, delete_delivered_messages
 from bellyleaf.account_data.tasks import run_daily_cleanup
-from bellyleaf.account_data.tests.support import create_photo, read_stored_data
+from bellyleaf.account_data.tests.support import read_stored_data
 from bellyleaf.accounts.models import Session, SignInCode
 from bellyleaf.accounts.sessions import SESSION_LIFETIME, start_session
 from bellyleaf.accounts.sign_in_codes import send_sign_in_code
@@ -17,6 +17,7 @@ from bellyleaf.photo_storage.models import Photo
 from bellyleaf.photo_storage.selectors import read_photo
 from bellyleaf.posts.tests.factories import PostFactory
 from config import celery_app
+from tests.support import create_photo
 
 
 @pytest.fixture

@@ -5,8 +5,9 @@ from django.core.files.storage import FileSystemStorage
 
 from bellyleaf.account_data import deletion
 from bellyleaf.account_data.tasks import purge_account, run_daily_cleanup
-from bellyleaf.account_data.tests.support import create_photo, read_stored_data
+from bellyleaf.account_data.tests.support import read_stored_data
 from bellyleaf.photo_storage.errors import PhotoNotFoundError
+from tests.support import create_photo
 
 
 def test_purge_deletes_exactly_the_rows_and_files_of_the_user(deleted_user, initial_data):
@@ -38,7 +39,7 @@ def test_purge_ignores_an_active_user(followed_user, initial_data):
 
 
 @pytest.mark.usefixtures("eager_tasks")
-def test_daily_run_resumes_a_purge_after_a_storage_error(deleted_user, initial_data):
+def test_daily_cleanup_resumes_a_purge_after_a_storage_error(deleted_user, initial_data):
     failing_delete = Mock(side_effect=PermissionError)
     with patch.object(FileSystemStorage, "delete", failing_delete), pytest.raises(PermissionError):
         purge_account(str(deleted_user.id))

@@ -11,7 +11,8 @@ from django.db import connection
 
 from bellyleaf.account_data.deletion import get_deleted_users
 from bellyleaf.account_data.tasks import purge_account, run_daily_cleanup
-from bellyleaf.account_data.tests.support import create_photo, read_stored_data
+from bellyleaf.account_data.tests.support import read_stored_data
+from tests.support import create_photo
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -58,7 +59,7 @@ def test_worker_leaves_no_row_or_file(run_worker, broker_connection, deleted_use
     assert read_stored_data() == initial_data
 
 
-def test_daily_run_completes_the_purge_of_a_killed_worker(
+def test_daily_cleanup_completes_the_purge_of_a_killed_worker(
     run_worker, broker_connection, deleted_user, initial_data
 ):
     for _ in range(PHOTO_COUNT):

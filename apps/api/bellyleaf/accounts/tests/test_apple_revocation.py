@@ -118,7 +118,7 @@ def test_purge_of_another_user_does_not_retry_a_revocation(apple_user, other_use
     assert apple_routes["revoke"].call_count == 1
 
 
-def test_daily_run_discards_the_token_after_seven_attempts(apple_user, apple_routes):
+def test_daily_cleanup_discards_the_token_after_seven_attempts(apple_user, apple_routes):
     apple_routes["revoke"].respond(503)
     delete_and_purge_user(apple_user)
 

@@ -12,7 +12,7 @@ from bellyleaf.accounts.tests.apple_support import (
     generate_rsa_key,
     send_credential,
 )
-from tests.support import run_in_parallel
+from tests.support import get_error, run_in_parallel
 
 pytestmark = pytest.mark.usefixtures("apple_routes")
 
@@ -28,10 +28,6 @@ INVALID_TOKEN_OPTIONS = {
     "other nonce": {"nonce": "0" * 64},
     "no nonce": {"nonce": None},
 }
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.mark.parametrize("case_name", INVALID_TOKEN_OPTIONS)
@@ -55,7 +51,7 @@ def test_issue_time_slightly_in_the_future_is_accepted(anonymous_client):
     assert send_credential(anonymous_client, credential).status_code == 200
 
 
-def test_nonce_works_once(anonymous_client):
+def test_nonce_is_single_use(anonymous_client):
     credential = create_credential()
     send_credential(anonymous_client, credential)
 
@@ -65,7 +61,7 @@ def test_nonce_works_once(anonymous_client):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_nonce_works_once_in_parallel_requests(anonymous_client):
+def test_nonce_is_single_use_in_parallel_requests(anonymous_client):
     credential = create_credential()
 
     responses = run_in_parallel(lambda _: send_credential(anonymous_client, credential), 4)
@@ -74,7 +70,7 @@ def test_nonce_works_once_in_parallel_requests(anonymous_client):
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_count"), [(9, 1), (11, 0)])
-def test_daily_run_keeps_a_nonce_until_its_token_expires(
+def test_daily_cleanup_keeps_a_nonce_until_its_token_expires(
     anonymous_client, time_machine, age_minutes, expected_count
 ):
     send_credential(anonymous_client, create_credential())

@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from bellyleaf.accounts.tests.factories import UserFactory
+from tests.support import get_error
 
 PROFILE = {"handle": "Sam_1", "displayName": "Sam", "disclaimerAccepted": True}
 
@@ -19,10 +20,10 @@ def test_saving_a_profile_completes_setup(new_client):
     assert (user["handle"], user["displayName"], user["isSetupComplete"]) == ("Sam_1", "Sam", True)
 
 
-def test_other_routes_are_refused_before_setup(new_client):
+def test_other_routes_are_rejected_before_setup(new_client):
     response = new_client.get("/me/usage")
 
-    assert (response.status_code, response.json()["code"]) == (403, "setup_required")
+    assert get_error(response) == (403, "setup_required")
 
 
 @pytest.mark.parametrize(
@@ -47,7 +48,7 @@ def test_handle_is_unique_in_any_case(new_client):
 
     response = new_client.put("/me/profile", PROFILE)
 
-    assert (response.status_code, response.json()["code"]) == (409, "handle_taken")
+    assert get_error(response) == (409, "handle_taken")
 
 
 def test_user_can_change_the_case_of_their_handle(api_client, user):

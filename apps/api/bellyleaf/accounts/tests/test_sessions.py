@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from bellyleaf.accounts.models import Session
 from bellyleaf.accounts.sessions import delete_expired_sessions, start_session
+from tests.support import get_error
 
 
 def get_current_user(client, token):
@@ -15,7 +16,7 @@ def get_current_user(client, token):
 def test_malformed_token_is_unauthenticated(anonymous_client, token):
     response = get_current_user(anonymous_client, token)
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+    assert get_error(response) == (401, "unauthenticated")
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_status"), [(29, 200), (31, 401)])
@@ -25,7 +26,7 @@ def test_token_is_valid_for_30_days(api_client, time_machine, elapsed_days, expe
     assert api_client.get("/me").status_code == expected_status
 
 
-def test_refreshed_token_outlives_the_first(api_client, anonymous_client, time_machine):
+def test_refreshed_token_expires_after_the_first(api_client, anonymous_client, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=20))
     token = api_client.post("/auth/refresh").json()["token"]
 

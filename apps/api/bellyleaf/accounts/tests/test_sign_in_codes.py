@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from bellyleaf.accounts.models import SignInCode
 from bellyleaf.accounts.sign_in_codes import delete_expired_codes
-from tests.support import run_in_parallel
+from tests.support import get_error, run_in_parallel
 
 EMAIL = "sam@example.com"
 
@@ -67,7 +67,7 @@ def test_reply_is_the_same_for_known_and_unknown_addresses(anonymous_client, use
     assert {(response.status_code, response.content) for response in responses} == {(204, b"")}
 
 
-def test_address_with_a_line_break_is_refused(anonymous_client):
+def test_address_with_a_line_break_is_rejected(anonymous_client):
     response = request_code(anonymous_client, f"{EMAIL}\nBcc: other@example.com")
 
     assert list(response.json()["fieldErrors"]) == ["email"]
@@ -80,16 +80,16 @@ def test_code_is_stored_hashed(code):
 def test_wrong_code_is_a_bad_request(anonymous_client, code):
     response = verify_code(anonymous_client, get_different_code(code))
 
-    assert (response.status_code, response.json()["code"]) == (400, "code_invalid")
+    assert get_error(response) == (400, "code_invalid")
 
 
-def test_code_works_once(anonymous_client, code):
+def test_code_is_single_use(anonymous_client, code):
     verify_code(anonymous_client, code)
 
     assert verify_code(anonymous_client, code).json()["code"] == "code_expired"
 
 
-def test_code_works_only_for_its_address(anonymous_client, code):
+def test_code_is_valid_only_for_its_address(anonymous_client, code):
     assert verify_code(anonymous_client, code, "other@example.com").status_code == 400
 
 
@@ -156,7 +156,7 @@ def test_smtp_failure_is_reported_without_the_address(anonymous_client):
     with patch_smtp_refusal():
         response = request_code(anonymous_client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "email_delivery_failed")
+    assert get_error(response) == (503, "email_delivery_failed")
     assert EMAIL not in response.text
 
 

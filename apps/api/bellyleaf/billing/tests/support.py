@@ -10,7 +10,3 @@ def get_instant(day_offset):
 def get_premium_until(user):
     user.refresh_from_db()
     return user.premium_until
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")

@@ -9,7 +9,8 @@ from bellyleaf.billing.tests.app_store_data import (
     post_transaction,
 )
 from bellyleaf.billing.tests.certificates import UNTRUSTED_CHAIN, sign_payload
-from bellyleaf.billing.tests.support import get_error, get_instant, get_premium_until
+from bellyleaf.billing.tests.support import get_instant, get_premium_until
+from tests.support import get_error
 
 pytestmark = pytest.mark.usefixtures("app_store")
 
@@ -173,7 +174,7 @@ def test_notification_without_a_transaction_is_accepted(anonymous_client):
     assert post_notification(anonymous_client, notification).status_code == 204
 
 
-def test_notification_from_an_untrusted_signer_is_refused(anonymous_client, user):
+def test_notification_from_an_untrusted_signer_is_rejected(anonymous_client, user):
     notification = create_notification("SUBSCRIBED", create_transaction(user))
 
     response = post_notification(anonymous_client, notification, chain=UNTRUSTED_CHAIN)
@@ -192,7 +193,7 @@ def test_notification_from_an_untrusted_signer_is_refused(anonymous_client, user
         {"signedRenewalInfo": sign_payload(create_transaction(), UNTRUSTED_CHAIN)},
     ],
 )
-def test_notification_with_invalid_data_is_refused(anonymous_client, user, data_fields):
+def test_notification_with_invalid_data_is_rejected(anonymous_client, user, data_fields):
     notification = create_notification("SUBSCRIBED", create_transaction(user), **data_fields)
 
     response = post_notification(anonymous_client, notification)

@@ -8,7 +8,8 @@ from bellyleaf.billing.tests.certificates import (
     UNTRUSTED_CHAIN,
     create_chain,
 )
-from bellyleaf.billing.tests.support import get_error, get_instant, get_premium_until
+from bellyleaf.billing.tests.support import get_instant, get_premium_until
+from tests.support import get_error
 
 pytestmark = pytest.mark.usefixtures("app_store")
 
@@ -54,7 +55,7 @@ def test_ended_transaction_leaves_the_free_plan(api_client, user, fields):
 
 
 @pytest.mark.parametrize("case", INVALID_SIGNING_OPTIONS)
-def test_invalid_signature_is_refused(api_client, user, case):
+def test_invalid_signature_is_rejected(api_client, user, case):
     signing_options = INVALID_SIGNING_OPTIONS[case]
 
     response = post_transaction(api_client, create_transaction(user), **signing_options)
@@ -81,7 +82,7 @@ def test_certificate_must_be_valid_at_the_signed_date(api_client, user):
     ],
     ids=str,
 )
-def test_transaction_with_an_unexpected_field_is_refused(api_client, user, fields):
+def test_transaction_with_an_unexpected_field_is_rejected(api_client, user, fields):
     response = post_transaction(api_client, create_transaction(user, **fields))
 
     assert get_error(response) == (400, "store_data_invalid")
@@ -96,7 +97,7 @@ def test_sandbox_transaction_is_accepted_when_configured(api_client, user, setti
 
 
 @pytest.mark.parametrize("token", ["text", "a.b.c", "e30.e30."])
-def test_malformed_jws_is_refused(api_client, token):
+def test_malformed_jws_is_rejected(api_client, token):
     response = api_client.post("/billing/purchases", {"store": "appStore", "token": token})
 
     assert get_error(response) == (400, "store_data_invalid")

@@ -1,6 +1,6 @@
 import pytest
 
-from bellyleaf.billing.tests.support import get_error
+from tests.support import get_error
 
 
 @pytest.mark.parametrize(

@@ -10,7 +10,8 @@ from bellyleaf.billing.tests.google_play_data import (
     post_notification,
     post_purchase,
 )
-from bellyleaf.billing.tests.support import get_error, get_instant, get_premium_until
+from bellyleaf.billing.tests.support import get_instant, get_premium_until
+from tests.support import get_error
 
 
 @pytest.fixture
@@ -104,7 +105,7 @@ def test_unrelated_message_is_discarded(anonymous_client, user, google_play, opt
     assert get_premium_until(user) is None
 
 
-def test_refused_purchase_is_logged_without_its_token(anonymous_client, google_play, caplog):
+def test_rejected_purchase_is_logged_without_its_token(anonymous_client, google_play, caplog):
     google_play.get_purchase_route().respond(410)
 
     post_notification(anonymous_client, message_id="7")
@@ -126,7 +127,7 @@ def test_refused_purchase_is_logged_without_its_token(anonymous_client, google_p
     ],
     ids=",".join,
 )
-def test_invalid_push_token_is_refused(anonymous_client, user, google_play, options):
+def test_invalid_push_token_is_rejected(anonymous_client, user, google_play, options):
     google_play.set_purchase(user)
 
     response = post_notification(anonymous_client, push_token=create_push_token(**options))
@@ -143,7 +144,7 @@ def test_push_token_issued_slightly_in_the_future_is_accepted(anonymous_client, 
 
 
 @pytest.mark.usefixtures("google_play")
-def test_push_without_a_token_is_refused(anonymous_client):
+def test_push_without_a_token_is_rejected(anonymous_client):
     response = anonymous_client.post("/billing/google-play/notifications", {})
 
     assert get_error(response) == (400, "store_data_invalid")

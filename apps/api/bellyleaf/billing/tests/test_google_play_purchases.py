@@ -10,7 +10,8 @@ from bellyleaf.billing.tests.google_play_data import (
     SERVICE_ACCOUNT_KEY,
     post_purchase,
 )
-from bellyleaf.billing.tests.support import get_error, get_instant, get_premium_until
+from bellyleaf.billing.tests.support import get_instant, get_premium_until
+from tests.support import get_error
 
 
 @pytest.mark.parametrize("state", ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"])
@@ -42,7 +43,7 @@ def test_only_a_new_purchase_is_acknowledged(api_client, user, google_play, stat
 
 
 @pytest.mark.parametrize("fields", [{"product_id": "other"}, {"testPurchase": {}}], ids=str)
-def test_other_product_or_environment_is_refused(api_client, user, google_play, fields):
+def test_other_product_or_environment_is_rejected(api_client, user, google_play, fields):
     google_play.set_purchase(user, **fields)
 
     response = post_purchase(api_client)
@@ -59,7 +60,7 @@ def test_test_purchase_is_accepted_when_configured(api_client, user, google_play
 
 
 @pytest.mark.parametrize("status_code", [400, 404, 410])
-def test_token_that_google_rejects_is_refused(api_client, google_play, status_code):
+def test_token_that_google_rejects_is_rejected(api_client, google_play, status_code):
     google_play.get_purchase_route().respond(status_code)
 
     assert get_error(post_purchase(api_client)) == (400, "store_data_invalid")

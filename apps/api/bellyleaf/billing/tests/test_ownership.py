@@ -9,15 +9,10 @@ from bellyleaf.billing.tests.app_store_data import (
     post_transaction,
 )
 from bellyleaf.billing.tests.google_play_data import PURCHASE_TOKEN, post_purchase
-from bellyleaf.billing.tests.support import get_error, get_instant, get_premium_until
-from tests.support import run_in_parallel
+from bellyleaf.billing.tests.support import get_instant, get_premium_until
+from tests.support import get_error, run_in_parallel
 
 pytestmark = pytest.mark.usefixtures("app_store")
-
-
-@pytest.fixture
-def other_client(create_client, other_user):
-    return create_client(other_user)
 
 
 @pytest.fixture(params=["before the purge", "after the purge"])
@@ -30,20 +25,20 @@ def delete_user(request, api_client, user):
     return delete_account
 
 
-def test_transaction_of_another_live_purchaser_is_refused(other_client, user, other_user):
+def test_transaction_of_another_live_purchaser_is_rejected(other_client, user, other_user):
     response = post_transaction(other_client, create_transaction(user))
 
     assert get_error(response) == (409, "purchase_in_use")
     assert get_premium_until(other_user) is None
 
 
-def test_google_play_token_of_another_live_purchaser_is_refused(other_client, user, google_play):
+def test_google_play_token_of_another_live_purchaser_is_rejected(other_client, user, google_play):
     google_play.set_purchase(user)
 
     assert get_error(post_purchase(other_client)) == (409, "purchase_in_use")
 
 
-def test_renewal_of_another_users_subscription_is_refused(api_client, other_client):
+def test_renewal_of_another_users_subscription_is_rejected(api_client, other_client):
     post_transaction(api_client, create_transaction(transaction_id="1"))
 
     response = post_transaction(other_client, create_transaction(transaction_id="2"))

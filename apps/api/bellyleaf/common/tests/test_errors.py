@@ -2,6 +2,7 @@ import pytest
 from rest_framework.exceptions import ValidationError
 
 from bellyleaf.common.error_handlers import handle_api_exception
+from tests.support import get_error
 
 
 def post_body(client, body):
@@ -11,7 +12,7 @@ def post_body(client, body):
 def test_unknown_route_has_the_error_format(anonymous_client):
     response = anonymous_client.get("/unknown")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("body", ["{", "[]", "null", '"text"', "[" * 50_000, b"\xff"], ids=range(6))
@@ -19,10 +20,10 @@ def test_body_that_is_not_a_json_object_is_a_bad_request(anonymous_client, body)
     assert post_body(anonymous_client, body).status_code == 400
 
 
-def test_oversized_body_is_refused(anonymous_client):
+def test_oversized_body_is_rejected(anonymous_client):
     response = post_body(anonymous_client, " " * 200_000)
 
-    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+    assert get_error(response) == (413, "request_too_large")
 
 
 def test_nested_field_errors_have_dotted_paths():

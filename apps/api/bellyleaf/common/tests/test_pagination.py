@@ -43,6 +43,6 @@ def test_full_last_page_has_no_cursor():
 
 
 @pytest.mark.parametrize("cursor", ["text", "1.2.3", "1.x", f"{'9' * 30}.{'0' * 32}"])
-def test_malformed_cursor_is_refused(cursor):
+def test_malformed_cursor_is_rejected(cursor):
     with pytest.raises(ValidationError, match="cursor"):
         get_user_page(cursor)

@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from bellyleaf.evidence.registry import load_registry
 from bellyleaf.evidence.selectors import get_evidence_entry
-from tests.support import create_completion_response, run_in_parallel
+from tests.support import create_completion_response, get_used_count, run_in_parallel
 
 MODEL_TEXT = "People in trials went a little more often."
 
@@ -46,10 +46,6 @@ def request_explanation(client, ingredient_key):
     return client.post("/explanations", {"ingredientKey": ingredient_key})
 
 
-def get_used_count(client):
-    return client.get("/me/usage").json()["explanations"]["usedCount"]
-
-
 def test_text_comes_from_the_model(api_client):
     explanation = request_explanation(api_client, "kiwi").json()
 
@@ -59,7 +55,7 @@ def test_text_comes_from_the_model(api_client):
 def test_explanation_increments_usage(api_client):
     request_explanation(api_client, "kiwi")
 
-    assert get_used_count(api_client) == 1
+    assert get_used_count(api_client, "explanations") == 1
 
 
 def test_model_receives_only_the_registry_entry(api_client, model_endpoint):
@@ -103,7 +99,7 @@ def test_unusable_reply_gives_the_registry_summary(api_client):
 def test_unusable_reply_does_not_increment_usage(api_client):
     request_explanation(api_client, "kiwi")
 
-    assert get_used_count(api_client) == 0
+    assert get_used_count(api_client, "explanations") == 0
 
 
 @pytest.mark.parametrize("ingredient_key", ["white-rice", "not-in-the-catalog"])
@@ -116,26 +112,26 @@ def test_ingredient_without_an_entry_has_no_evidence(api_client, ingredient_key)
 def test_ingredient_without_an_entry_uses_no_model_call_or_quota(api_client, model_endpoint):
     request_explanation(api_client, "white-rice")
 
-    assert (model_endpoint.call_count, get_used_count(api_client)) == (0, 0)
+    assert (model_endpoint.call_count, get_used_count(api_client, "explanations")) == (0, 0)
 
 
 @pytest.mark.usefixtures("exhausted_quota")
-def test_ingredient_without_an_entry_is_answered_at_the_limit(api_client):
+def test_ingredient_without_an_entry_succeeds_at_the_limit(api_client):
     assert request_explanation(api_client, "white-rice").status_code == 200
 
 
 @pytest.mark.usefixtures("exhausted_quota")
-def test_new_explanation_is_refused_at_the_limit(api_client):
+def test_new_explanation_is_rejected_at_the_limit(api_client):
     response = request_explanation(api_client, "kiwi")
 
     assert (response.status_code, response.json()["limitType"]) == (429, "explanations")
 
 
 @pytest.mark.usefixtures("exhausted_quota")
-def test_refusal_leaves_the_counter_at_the_limit(api_client):
+def test_rejection_leaves_the_counter_at_the_limit(api_client):
     request_explanation(api_client, "kiwi")
 
-    assert get_used_count(api_client) == 3
+    assert get_used_count(api_client, "explanations") == 3
 
 
 @pytest.mark.usefixtures("exhausted_quota")
@@ -144,21 +140,21 @@ def test_explanation_of_today_reopens_at_the_limit(api_client):
 
 
 @pytest.mark.parametrize("second_ingredient_key", ["oats", "oatmeal"])
-def test_reopening_an_entry_is_free(api_client, model_endpoint, second_ingredient_key):
+def test_reopening_an_entry_uses_no_quota(api_client, model_endpoint, second_ingredient_key):
     request_explanation(api_client, "oats")
 
     request_explanation(api_client, second_ingredient_key)
 
-    assert (model_endpoint.call_count, get_used_count(api_client)) == (1, 1)
+    assert (model_endpoint.call_count, get_used_count(api_client, "explanations")) == (1, 1)
 
 
-def test_explanation_of_yesterday_is_charged_again(api_client, time_machine):
+def test_explanation_of_yesterday_is_counted_again(api_client, time_machine):
     request_explanation(api_client, "oats")
     time_machine.move_to(timezone.now() + timedelta(days=1))
 
     request_explanation(api_client, "oats")
 
-    assert get_used_count(api_client) == 1
+    assert get_used_count(api_client, "explanations") == 1
 
 
 def test_explanation_of_another_user_is_not_reused(api_client, create_client, other_user):
@@ -166,16 +162,16 @@ def test_explanation_of_another_user_is_not_reused(api_client, create_client, ot
 
     request_explanation(api_client, "oats")
 
-    assert get_used_count(api_client) == 1
+    assert get_used_count(api_client, "explanations") == 1
 
 
 @pytest.mark.usefixtures("committed_registry")
-def test_parallel_requests_for_one_entry_are_charged_once(create_client, user):
+def test_parallel_requests_for_one_entry_are_counted_once(create_client, user):
     clients = [create_client(user) for _ in range(3)]
 
     run_in_parallel(lambda index: request_explanation(clients[index], "oats"), len(clients))
 
-    assert get_used_count(clients[0]) == 1
+    assert get_used_count(clients[0], "explanations") == 1
 
 
 @pytest.mark.usefixtures("committed_registry")
@@ -191,5 +187,5 @@ def test_parallel_requests_do_not_exceed_the_limit(create_client, user):
 
 
 @pytest.mark.parametrize("ingredient_key", ["", None, "x" * 101])
-def test_invalid_ingredient_key_is_refused(api_client, ingredient_key):
+def test_invalid_ingredient_key_is_rejected(api_client, ingredient_key):
     assert request_explanation(api_client, ingredient_key).status_code == 400

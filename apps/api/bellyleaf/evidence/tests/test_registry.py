@@ -37,7 +37,7 @@ def test_no_summary_makes_a_medical_claim():
     assert [entry.id for entry in entries if contains_medical_claim(entry.summary)] == []
 
 
-def test_every_grade_rests_on_a_citation_of_its_entry():
+def test_every_grade_refers_to_a_citation_of_its_entry():
     graded_records = [record for record in read_entries().values() if "benefit_citation" in record]
 
     assert all(record["benefit_citation"] in record["citations"] for record in graded_records)

@@ -1,7 +1,8 @@
 from bellyleaf.gut_records.tests.support import RECORD_PATH, list_record_ids, put_record
+from tests.support import get_error
 
 
-def test_deleted_record_leaves_the_list(api_client):
+def test_deleted_record_is_removed_from_the_list(api_client):
     put_record(api_client, comfort=3)
 
     api_client.delete(RECORD_PATH)
@@ -19,7 +20,7 @@ def test_late_retry_does_not_restore_a_deleted_record(api_client):
 
     response = put_record(api_client, comfort=3)
 
-    assert (response.status_code, response.json()["code"]) == (410, "entry_deleted")
+    assert get_error(response) == (410, "entry_deleted")
 
 
 def test_first_put_that_arrives_after_the_delete_creates_nothing(api_client):

@@ -21,39 +21,39 @@ def record(api_client, meal):
 
 
 @pytest.fixture(params=["member", "moderator"])
-def other_client(request, create_client):
+def non_owner_client(request, create_client):
     return create_client(UserFactory(role=request.param))
 
 
 @pytest.mark.parametrize("method", ["get", "put", "delete"])
-def test_anonymous_request_is_refused(anonymous_client, record, method):
+def test_anonymous_request_is_rejected(anonymous_client, record, method):
     assert getattr(anonymous_client, method)(RECORD_PATH).status_code == 401
 
 
-def test_other_user_cannot_list_the_record(other_client, record):
-    assert list_record_ids(other_client) == []
+def test_other_user_cannot_list_the_record(non_owner_client, record):
+    assert list_record_ids(non_owner_client) == []
 
 
-def test_other_user_cannot_read_the_record(other_client, record):
-    assert other_client.get(RECORD_PATH).status_code == 404
+def test_other_user_cannot_read_the_record(non_owner_client, record):
+    assert non_owner_client.get(RECORD_PATH).status_code == 404
 
 
-def test_other_user_cannot_change_the_record(api_client, other_client, record):
-    response = put_record(other_client, comfort=5)
-
-    assert response.status_code == 404
-    assert api_client.get(RECORD_PATH).json() == record
-
-
-def test_other_user_cannot_delete_the_record(api_client, other_client, record):
-    response = other_client.delete(RECORD_PATH)
+def test_other_user_cannot_change_the_record(api_client, non_owner_client, record):
+    response = put_record(non_owner_client, comfort=5)
 
     assert response.status_code == 404
     assert api_client.get(RECORD_PATH).json() == record
 
 
-def test_other_users_tombstone_does_not_block_the_owner(api_client, other_client, record):
-    other_client.delete(RECORD_PATH)
+def test_other_user_cannot_delete_the_record(api_client, non_owner_client, record):
+    response = non_owner_client.delete(RECORD_PATH)
+
+    assert response.status_code == 404
+    assert api_client.get(RECORD_PATH).json() == record
+
+
+def test_other_users_tombstone_does_not_block_the_owner(api_client, non_owner_client, record):
+    non_owner_client.delete(RECORD_PATH)
 
     assert put_record(api_client, comfort=3).status_code == 200
 
@@ -66,10 +66,10 @@ def test_record_cannot_link_another_users_meal(api_client, other_user):
     assert response.json()["mealIds"] == []
 
 
-def test_post_of_a_linked_meal_holds_no_gut_data(api_client, other_client, meal, record):
+def test_post_of_a_linked_meal_holds_no_gut_data(api_client, non_owner_client, meal, record):
     post = api_client.post("/posts", {"mealId": meal.id, "caption": "", "visibility": "public"})
 
-    response_text = other_client.get(f"/posts/{post.json()['id']}").text
+    response_text = non_owner_client.get(f"/posts/{post.json()['id']}").text
 
     assert PRIVATE_NOTE not in response_text
     assert record["id"] not in response_text

@@ -23,12 +23,12 @@ def test_repeated_put_creates_one_record(api_client):
 @pytest.mark.parametrize(
     "values", [{"stoolForm": 7}, {"bloating": 0}, {"comfort": 1}, {"note": "🙂" * 300}]
 )
-def test_one_value_is_enough(api_client, values):
+def test_one_value_is_sufficient(api_client, values):
     assert put_record(api_client, **values).status_code == 200
 
 
 @pytest.mark.parametrize("values", [{}, {"comfort": None}, {"note": "  "}])
-def test_record_without_a_value_is_refused(api_client, values):
+def test_record_without_a_value_is_rejected(api_client, values):
     assert put_record(api_client, **values).json()["code"] == "validation_error"
 
 
@@ -44,7 +44,7 @@ def test_record_without_a_value_is_refused(api_client, values):
         ("note", "x" * 301),
     ],
 )
-def test_value_out_of_range_is_refused(api_client, field_name, value):
+def test_value_out_of_range_is_rejected(api_client, field_name, value):
     response = put_record(api_client, **{field_name: value})
 
     assert list(response.json()["fieldErrors"]) == [field_name]

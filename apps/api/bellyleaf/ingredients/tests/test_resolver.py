@@ -141,5 +141,5 @@ def test_compound_name_is_not_one_of_its_parts(name, expected_key):
     "name",
     ["apple butter", "plum crumble", "lime leaves", "brocoli", "rice 蛋糕", "fresh", "", " , "],
 )
-def test_unknown_name_is_never_guessed(name):
+def test_unknown_name_is_unresolved(name):
     assert resolve_food(name) is None

@@ -4,6 +4,7 @@ from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from bellyleaf.journal_reports.tests.support import WEEK, create_meal, create_record, get_details
+from tests.support import get_error
 
 
 def list_low_comfort_meal_ids(client):
@@ -25,13 +26,13 @@ def test_free_plan_gets_the_summary(create_client, other_user):
     assert create_client(other_user).get("/reports/summary", WEEK).status_code == 200
 
 
-def test_free_plan_is_refused_the_details(create_client, other_user):
+def test_details_are_forbidden_on_the_free_plan(create_client, other_user):
     response = create_client(other_user).get("/reports/details", WEEK)
 
-    assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+    assert get_error(response) == (403, "premium_required")
 
 
-def test_details_are_refused_once_premium_lapses(api_client, user):
+def test_details_are_rejected_after_premium_expires(api_client, user):
     user.premium_until = timezone.now()
     user.save()
 
@@ -39,7 +40,7 @@ def test_details_are_refused_once_premium_lapses(api_client, user):
 
 
 @pytest.mark.parametrize("path", ["/reports/summary", "/reports/details"])
-def test_range_longer_than_a_year_is_refused(api_client, path):
+def test_range_longer_than_a_year_is_rejected(api_client, path):
     response = api_client.get(path, {"startDate": "2025-01-01", "endDate": "2027-01-01"})
 
     assert response.status_code == 400

@@ -38,7 +38,7 @@ def diary(user, other_user):
     create_record(other_user, "2027-01-05T09:00Z", comfort=1)
 
 
-def test_meal_counts(api_client):
+def test_counts_include_only_the_period(api_client):
     summary = get_summary(api_client)
 
     assert (summary["mealCount"], summary["loggedDayCount"]) == (5, 3)
@@ -75,7 +75,7 @@ def test_average_fiber_uses_only_days_with_an_estimate(api_client):
     assert (summary["fiberDayCount"], summary["unestimatedMealCount"]) == (2, 2)
 
 
-def test_previous_period(api_client):
+def test_previous_totals_cover_the_week_before(api_client):
     assert get_summary(api_client)["previous"] == {
         "startDate": "2026-12-28",
         "endDate": "2027-01-03",
@@ -90,7 +90,7 @@ def test_previous_period(api_client):
     }
 
 
-def test_meal_type_distribution(api_client):
+def test_meals_are_counted_by_type(api_client):
     assert get_details(api_client)["mealTypes"] == [
         {"mealType": "breakfast", "mealCount": 1},
         {"mealType": "lunch", "mealCount": 2},

@@ -4,7 +4,7 @@ from bellyleaf.journal_reports.tests.support import create_meal, create_record, 
 
 TODAY = date(2027, 1, 20)
 CURRENT_WEEK = {"startDate": "2027-01-18", "endDate": "2027-01-24"}
-GOOD_DAYS = [(["White rice"], 4), (["White rice"], 5)]
+HIGH_COMFORT_DAYS = [(["White rice"], 4), (["White rice"], 5)]
 
 
 def create_days(user, days, last_date=TODAY):
@@ -24,7 +24,7 @@ def list_pattern_names(client):
 
 
 def test_pattern_has_both_averages_and_day_counts(api_client, user):
-    create_days(user, [(["White rice", "Onion"], 2), *GOOD_DAYS] * 6)
+    create_days(user, [(["White rice", "Onion"], 2), *HIGH_COMFORT_DAYS] * 6)
 
     [pattern] = get_pattern_report(api_client)["patterns"]
 
@@ -33,7 +33,7 @@ def test_pattern_has_both_averages_and_day_counts(api_client, user):
 
 
 def test_pattern_lists_its_meals_newest_first(api_client, user):
-    create_days(user, [(["White rice", "Onion"], 2), *GOOD_DAYS] * 5)
+    create_days(user, [(["White rice", "Onion"], 2), *HIGH_COMFORT_DAYS] * 5)
 
     [pattern] = get_pattern_report(api_client)["patterns"]
 
@@ -50,7 +50,7 @@ def test_lower_and_higher_comfort_are_both_found(api_client, user):
 
 
 def test_four_days_with_an_ingredient_are_not_tested(api_client, user):
-    create_days(user, [(["White rice", "Onion"], 1), *GOOD_DAYS] * 4)
+    create_days(user, [(["White rice", "Onion"], 1), *HIGH_COMFORT_DAYS] * 4)
 
     assert get_pattern_report(api_client)["testedIngredientCount"] == 0
 
@@ -70,7 +70,7 @@ def test_day_without_logged_ingredients_is_not_a_day_without(api_client, user):
 
 
 def test_day_with_several_records_is_one_observation_of_its_lowest_score(api_client, user):
-    create_days(user, [(["White rice", "Onion"], 2), *GOOD_DAYS] * 5)
+    create_days(user, [(["White rice", "Onion"], 2), *HIGH_COMFORT_DAYS] * 5)
     create_record(user, f"{TODAY}T10:30Z", comfort=1)
     create_record(user, f"{TODAY}T11:00Z", comfort=5)
 
@@ -80,7 +80,7 @@ def test_day_with_several_records_is_one_observation_of_its_lowest_score(api_cli
 
 
 def test_ingredients_that_are_always_eaten_together_form_one_pattern(api_client, user):
-    create_days(user, [(["White rice", "Garlic", "Onion"], 2), *GOOD_DAYS] * 6)
+    create_days(user, [(["White rice", "Garlic", "Onion"], 2), *HIGH_COMFORT_DAYS] * 6)
 
     [pattern] = get_pattern_report(api_client)["patterns"]
 
@@ -90,15 +90,15 @@ def test_ingredients_that_are_always_eaten_together_form_one_pattern(api_client,
 
 def test_ingredient_that_only_shares_meals_with_a_pattern_is_not_reported(api_client, user):
     onion_days = [(["White rice", "Onion", "Celery"], 2), (["White rice", "Onion"], 2)]
-    create_days(user, [onion_days[0], *GOOD_DAYS, onion_days[1], *GOOD_DAYS] * 8)
+    create_days(user, [onion_days[0], *HIGH_COMFORT_DAYS, onion_days[1], *HIGH_COMFORT_DAYS] * 8)
 
     assert list_pattern_names(api_client) == ["Onion"]
 
 
 def test_leftovers_during_a_single_flare_are_not_a_pattern(api_client, user):
-    good_days = [(["White rice"], comfort) for comfort in (4, 4, 4, 5, 5, 5, 4, 4, 4, 3, 2)]
+    baseline_days = [(["White rice"], comfort) for comfort in (4, 4, 4, 5, 5, 5, 4, 4, 4, 3, 2)]
     flare_days = [(["White rice", "Lentils"], comfort) for comfort in (2, 1, 1, 2, 2)]
-    create_days(user, [*good_days, *flare_days, *reversed(good_days)])
+    create_days(user, [*baseline_days, *flare_days, *reversed(baseline_days)])
 
     assert list_pattern_names(api_client) == []
 
@@ -110,7 +110,7 @@ def test_constant_comfort_has_no_pattern(api_client, user):
 
 
 def test_only_the_last_90_days_are_observed(api_client, user):
-    create_days(user, GOOD_DAYS, last_date=TODAY - timedelta(days=89))
+    create_days(user, HIGH_COMFORT_DAYS, last_date=TODAY - timedelta(days=89))
 
     assert get_pattern_report(api_client)["observedDayCount"] == 1
 

@@ -45,9 +45,5 @@ def post_analysis(client, photo):
     return client.post("/meals/analyze", {"photoKey": photo.id})
 
 
-def get_used_count(client):
-    return client.get("/me/usage").json()["analyses"]["usedCount"]
-
-
 def get_sent_messages(model_endpoint):
     return json.loads(model_endpoint.calls.last.request.content)["messages"]

@@ -1,10 +1,7 @@
-from io import BytesIO
-
 import pytest
 
-from bellyleaf.meals.tests.support import UNLISTED_FOOD, build_row, get_used_count, put_meal
-from bellyleaf.photo_storage.services import store_photo
-from tests.support import create_jpeg
+from bellyleaf.meals.tests.support import UNLISTED_FOOD, build_row, put_meal
+from tests.support import create_photo, get_error, get_used_count
 
 PHOTO_KCAL_RANGE = {"min": 140, "max": 260}
 
@@ -69,9 +66,9 @@ def test_ai_meal_stays_ai_when_an_edit_omits_the_analysis(api_client, analysis_f
     assert (meal["source"], meal["analysisId"]) == ("ai", analysis_fields["analysisId"])
 
 
-def test_changed_photo_keeps_the_ranges_and_reads_unanalyzed(api_client, user, analysis_fields):
+def test_changed_photo_keeps_the_ranges_and_resets_ai_status(api_client, user, analysis_fields):
     meal_id = put_meal(api_client, **analysis_fields).json()["id"]
-    new_photo = store_photo(user.id, BytesIO(create_jpeg()))
+    new_photo = create_photo(user)
 
     meal = put_meal(api_client, meal_id, photoKey=new_photo.id).json()
 
@@ -86,7 +83,9 @@ def test_manual_meal_becomes_ai_when_saved_with_a_later_analysis(api_client, ana
     assert (meal["source"], meal["nutrition"]["kcal"]) == ("ai", PHOTO_KCAL_RANGE)
 
 
-def test_copy_of_a_reanalyzed_meal_keeps_its_ranges_at_no_charge(api_client, analysis_fields):
+def test_copy_of_a_reanalyzed_meal_keeps_its_ranges_without_using_quota(
+    api_client, analysis_fields
+):
     fields = {"ingredients": [build_row(amount=150)], **analysis_fields}
     original_id = put_meal(api_client, **fields).json()["id"]
     original = api_client.post(f"/meals/{original_id}/reanalyze").json()
@@ -94,7 +93,7 @@ def test_copy_of_a_reanalyzed_meal_keeps_its_ranges_at_no_charge(api_client, ana
     copy = put_meal(api_client, **fields).json()
 
     assert copy == original | {"id": copy["id"], "createdAt": copy["createdAt"]}
-    assert get_used_count(api_client) == 2
+    assert get_used_count(api_client, "analyses") == 2
 
 
 def test_copy_of_an_outdated_meal_keeps_its_last_ranges(api_client, analysis_fields):
@@ -113,4 +112,4 @@ def test_copy_of_an_outdated_meal_keeps_its_last_ranges(api_client, analysis_fie
 def test_analysis_of_another_user_is_not_found(create_client, other_user, analysis_fields):
     response = put_meal(create_client(other_user), analysisId=analysis_fields["analysisId"])
 
-    assert (response.status_code, response.json()["code"]) == (404, "analysis_not_found")
+    assert get_error(response) == (404, "analysis_not_found")

@@ -7,10 +7,10 @@ from bellyleaf.meals.tests.support import (
     build_estimated_ingredient,
     build_row,
     create_estimate_response,
-    get_used_count,
     post_analysis,
     put_meal,
 )
+from tests.support import get_used_count
 
 FOOD_WITHOUT_FIBER_FIGURE = "Tempeh"
 NUTRIENTS_WITHOUT_FIBER = {"kcal": 200, "protein": 10, "fat": 10, "carbs": 20, "fiber": None}
@@ -57,7 +57,7 @@ def test_range_width_follows_the_unit(api_client, row, expected_tolerance):
     assert tolerance == pytest.approx(expected_tolerance, abs=0.025)
 
 
-def test_coverage_leaves_out_rows_without_figures_or_amount(api_client):
+def test_coverage_excludes_rows_without_figures_or_amount(api_client):
     rows = [build_row("Apple"), build_row("Rice"), build_row("Lentils", amount=None), build_row()]
 
     coverage = calculate_nutrition(api_client, *rows)["nutritionCoverage"]
@@ -91,7 +91,7 @@ def test_manual_meal_gets_catalog_ranges_without_ai_or_quota(api_client, model_e
     meal = put_meal(api_client, ingredients=[row]).json()
 
     assert meal["nutrition"] == calculate_nutrition(api_client, row)["nutrition"]
-    assert (model_endpoint.call_count, get_used_count(api_client)) == (0, 0)
+    assert (model_endpoint.call_count, get_used_count(api_client, "analyses")) == (0, 0)
 
 
 def test_narrow_photo_range_is_widened_to_thirty_percent(analyze_ingredients):

@@ -1,6 +1,5 @@
 import time
 from collections import Counter
-from io import BytesIO
 from uuid import uuid4
 
 import httpx
@@ -10,12 +9,10 @@ from bellyleaf.meals.models import Ingredient, MealLog
 from bellyleaf.meals.tests.support import (
     build_row,
     create_estimate_response,
-    get_used_count,
     post_analysis,
     put_meal,
 )
-from bellyleaf.photo_storage.services import store_photo
-from tests.support import create_jpeg, run_in_parallel
+from tests.support import create_photo, get_used_count, run_in_parallel
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -38,7 +35,7 @@ def respond_after_delay(create_response):
 def test_twenty_parallel_analyses_on_the_free_plan_give_five_successes(
     clients, user, model_endpoint
 ):
-    photos = [store_photo(user.id, BytesIO(create_jpeg())) for _ in clients]
+    photos = [create_photo(user) for _ in clients]
     model_endpoint.side_effect = respond_after_delay(create_estimate_response)
 
     responses = run_in_parallel(
@@ -46,7 +43,7 @@ def test_twenty_parallel_analyses_on_the_free_plan_give_five_successes(
     )
 
     assert Counter(response.status_code for response in responses) == {200: 5, 429: 15}
-    assert (model_endpoint.call_count, get_used_count(clients[0])) == (5, 5)
+    assert (model_endpoint.call_count, get_used_count(clients[0], "analyses")) == (5, 5)
 
 
 def test_parallel_analyses_of_one_photo_share_one_model_call(clients, photo, model_endpoint):
@@ -55,7 +52,7 @@ def test_parallel_analyses_of_one_photo_share_one_model_call(clients, photo, mod
     responses = run_in_parallel(lambda index: post_analysis(clients[index], photo), REQUEST_COUNT)
 
     assert len({response.json()["analysisId"] for response in responses}) == 1
-    assert (model_endpoint.call_count, get_used_count(clients[0])) == (1, 1)
+    assert (model_endpoint.call_count, get_used_count(clients[0], "analyses")) == (1, 1)
 
 
 def test_parallel_analyses_of_one_photo_report_the_same_failure(clients, photo, model_endpoint):
@@ -72,7 +69,7 @@ def test_parallel_reanalyses_share_one_model_call(clients, analysis_fields, mode
 
     run_in_parallel(lambda index: clients[index].post(f"/meals/{meal['id']}/reanalyze"), 5)
 
-    assert (model_endpoint.call_count, get_used_count(clients[0])) == (1, 2)
+    assert (model_endpoint.call_count, get_used_count(clients[0], "analyses")) == (1, 2)
 
 
 def test_parallel_saves_of_one_meal_create_one_row(clients):

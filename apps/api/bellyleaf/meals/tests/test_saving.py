@@ -5,6 +5,7 @@ import pytest
 from bellyleaf.meals.models import MealLog
 from bellyleaf.meals.tests.factories import MealLogFactory
 from bellyleaf.meals.tests.support import build_row, put_meal
+from tests.support import get_error
 
 
 def test_repeated_save_returns_the_same_meal(api_client):
@@ -24,7 +25,7 @@ def test_edit_replaces_the_rows_in_order(api_client):
     assert [row["name"] for row in rows] == ["Rice", "Apple"]
 
 
-def test_photo_alone_is_enough_to_save(api_client, photo):
+def test_photo_alone_is_sufficient_to_save(api_client, photo):
     response = put_meal(api_client, dishName="", ingredients=[], photoKey=photo.id)
 
     assert (response.status_code, response.json()["photoKey"]) == (200, str(photo.id))
@@ -106,7 +107,7 @@ def test_late_save_does_not_restore_a_deleted_meal(api_client, user):
 
     response = put_meal(api_client, meal.id)
 
-    assert (response.status_code, response.json()["code"]) == (410, "entry_deleted")
+    assert get_error(response) == (410, "entry_deleted")
 
 
 def test_deletion_that_arrives_before_the_first_save_still_applies(api_client):
@@ -147,7 +148,7 @@ def test_deletion_by_another_user_does_not_block_the_owner(api_client, create_cl
 def test_photo_of_another_user_cannot_be_attached(create_client, other_user, photo):
     response = put_meal(create_client(other_user), photoKey=photo.id)
 
-    assert (response.status_code, response.json()["code"]) == (404, "photo_not_found")
+    assert get_error(response) == (404, "photo_not_found")
 
 
 @pytest.mark.parametrize("row_count", [1, 50])

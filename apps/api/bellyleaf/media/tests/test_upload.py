@@ -6,7 +6,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import ExifTags, Image, ImageCms
 
 from bellyleaf.accounts.tests.factories import UserFactory
-from tests.support import create_jpeg
+from tests.support import create_jpeg, get_error
 
 
 def upload_photo(client, content):
@@ -75,19 +75,19 @@ def test_large_photo_is_scaled_down(api_client, size, expected):
         pytest.param(create_jpeg(size=(640, 480))[:1500], id="truncated"),
     ],
 )
-def test_file_that_is_not_a_complete_jpeg_is_refused(api_client, content):
+def test_file_that_is_not_a_complete_jpeg_is_rejected(api_client, content):
     response = upload_photo(api_client, content)
 
-    assert (response.status_code, response.json()["code"]) == (400, "photo_invalid")
+    assert get_error(response) == (400, "photo_invalid")
 
 
-def test_file_over_5_mb_is_refused(api_client):
+def test_file_over_5_mb_is_rejected(api_client):
     response = upload_photo(api_client, create_jpeg() + bytes(5 * 1024 * 1024))
 
-    assert (response.status_code, response.json()["code"]) == (413, "photo_too_large")
+    assert get_error(response) == (413, "photo_too_large")
 
 
-def test_header_that_declares_over_50_megapixels_is_refused(api_client):
+def test_header_that_declares_over_50_megapixels_is_rejected(api_client):
     content = create_jpeg().replace(struct.pack(">HH", 48, 64), struct.pack(">HH", 60_000, 60_000))
 
     assert upload_photo(api_client, content).json()["code"] == "photo_too_large"

@@ -16,11 +16,6 @@ def moderator_client(create_client, moderator):
 
 
 @pytest.fixture
-def viewer_client(create_client, other_user):
-    return create_client(other_user)
-
-
-@pytest.fixture
 def post(user):
     return PostFactory(author=user)
 
@@ -34,10 +29,3 @@ def comment(user):
 def target(request, db):
     """Each type of target. `user` is the target or its author."""
     return request.getfixturevalue(request.param)
-
-
-@pytest.fixture
-def avatar(user, photo):
-    user.avatar = photo
-    user.save()
-    return photo

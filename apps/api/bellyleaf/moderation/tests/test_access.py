@@ -3,6 +3,7 @@ import pytest
 from bellyleaf.moderation.tests.support import close_report, create_open_report
 from bellyleaf.posts.tests.factories import CommentFactory, PostFactory
 from bellyleaf.relationships.tests.factories import BlockFactory
+from tests.support import get_photo_status
 
 
 @pytest.fixture(autouse=True)
@@ -17,10 +18,6 @@ def post(user, photo):
     return PostFactory(author=user, photo=photo)
 
 
-def get_photo_status(client, photo):
-    return client.get(f"/media/{photo.id}").status_code
-
-
 def test_moderator_cannot_read_an_unreported_photo(moderator_client, post):
     assert get_photo_status(moderator_client, post.photo) == 404
 
@@ -31,10 +28,10 @@ def test_moderator_reads_the_photo_of_a_reported_post(moderator_client, post):
     assert get_photo_status(moderator_client, post.photo) == 200
 
 
-def test_member_cannot_read_the_photo_of_a_reported_post(viewer_client, post):
+def test_member_cannot_read_the_photo_of_a_reported_post(other_client, post):
     create_open_report(post)
 
-    assert get_photo_status(viewer_client, post.photo) == 404
+    assert get_photo_status(other_client, post.photo) == 404
 
 
 @pytest.mark.parametrize("action", ["hide", "dismiss"])

@@ -14,8 +14,8 @@ from bellyleaf.posts.tests.factories import CommentFactory, PostFactory
 from bellyleaf.posts.tests.support import get_all_result_ids, get_ids, get_result_ids
 
 
-def test_member_cannot_read_the_queue(viewer_client):
-    assert viewer_client.get(QUEUE_PATH).status_code == 403
+def test_member_cannot_read_the_queue(other_client):
+    assert other_client.get(QUEUE_PATH).status_code == 403
 
 
 def test_anonymous_caller_cannot_read_the_queue(anonymous_client):
@@ -23,8 +23,8 @@ def test_anonymous_caller_cannot_read_the_queue(anonymous_client):
 
 
 @pytest.mark.parametrize("action", ["hide", "dismiss"])
-def test_member_cannot_close_a_report(viewer_client, post, action):
-    assert close_report(viewer_client, create_open_report(post), action).status_code == 403
+def test_member_cannot_close_a_report(other_client, post, action):
+    assert close_report(other_client, create_open_report(post), action).status_code == 403
 
 
 def test_queue_is_oldest_first_across_pages(moderator_client, post):
@@ -120,7 +120,7 @@ def test_closed_report_is_not_found(moderator_client, post):
     assert close_report(moderator_client, report, "hide").status_code == 404
 
 
-def test_deleted_target_leaves_the_queue(moderator_client, target):
+def test_deleted_target_is_removed_from_the_queue(moderator_client, target):
     create_open_report(target)
 
     target.delete()
@@ -136,7 +136,7 @@ def test_report_on_a_deleted_target_is_not_found(api_client, moderator_client, p
     assert close_report(moderator_client, report, "hide").status_code == 404
 
 
-def test_deleted_account_leaves_the_queue_before_its_purge(moderator_client, user, target):
+def test_deleted_account_is_removed_from_the_queue_before_its_purge(moderator_client, user, target):
     create_open_report(target)
     create_open_report(PostFactory(), reporter=user)
 

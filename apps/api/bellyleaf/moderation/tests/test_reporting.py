@@ -9,41 +9,41 @@ from bellyleaf.moderation.tests.support import (
 )
 from bellyleaf.posts.tests.factories import CommentFactory, PostFactory
 from bellyleaf.relationships.tests.factories import BlockFactory
-from tests.support import run_in_parallel
+from tests.support import get_error, run_in_parallel
 
 
-def test_report_enters_the_queue(viewer_client, moderator_client, target):
-    send_report(viewer_client, target, note="Posted everywhere")
+def test_report_enters_the_queue(other_client, moderator_client, target):
+    send_report(other_client, target, note="Posted everywhere")
 
     [report] = get_queue(moderator_client)
     assert (report["targetId"], report["note"]) == (str(target.id), "Posted everywhere")
 
 
 @pytest.mark.parametrize("reason", ["spam", "harassment", "harmful_health_claim", "other"])
-def test_reason_is_stored(viewer_client, moderator_client, post, reason):
-    send_report(viewer_client, post, reason=reason)
+def test_reason_is_stored(other_client, moderator_client, post, reason):
+    send_report(other_client, post, reason=reason)
 
     assert get_queue(moderator_client)[0]["reason"] == reason
 
 
 @pytest.mark.parametrize("note", [None, "", "x" * 300])
-def test_note_has_0_to_300_characters(viewer_client, post, note):
-    assert send_report(viewer_client, post, note=note).status_code == 204
+def test_note_has_0_to_300_characters(other_client, post, note):
+    assert send_report(other_client, post, note=note).status_code == 204
 
 
 @pytest.mark.parametrize(
     ("field_name", "value"), [("reason", "boring"), ("targetType", "meal"), ("note", "x" * 301)]
 )
-def test_invalid_field_is_rejected(viewer_client, post, field_name, value):
-    response = send_report(viewer_client, post, **{field_name: value})
+def test_invalid_field_is_rejected(other_client, post, field_name, value):
+    response = send_report(other_client, post, **{field_name: value})
 
     assert list(response.json()["fieldErrors"]) == [field_name]
 
 
-def test_repeat_updates_the_open_report(viewer_client, moderator_client, target):
-    send_report(viewer_client, target, reason="spam")
+def test_repeat_updates_the_open_report(other_client, moderator_client, target):
+    send_report(other_client, target, reason="spam")
 
-    send_report(viewer_client, target, reason="harassment")
+    send_report(other_client, target, reason="harassment")
 
     assert [report["reason"] for report in get_queue(moderator_client)] == ["harassment"]
 
@@ -56,11 +56,11 @@ def test_parallel_repeats_are_one_report(other_user, post):
 
 
 def test_target_can_be_reported_again_after_a_dismissal(
-    viewer_client, moderator_client, user, other_user
+    other_client, moderator_client, user, other_user
 ):
     close_report(moderator_client, create_open_report(user, reporter=other_user), "dismiss")
 
-    send_report(viewer_client, user)
+    send_report(other_client, user)
 
     assert len(get_queue(moderator_client)) == 1
 
@@ -68,32 +68,32 @@ def test_target_can_be_reported_again_after_a_dismissal(
 def test_own_target_is_rejected(api_client, target):
     response = send_report(api_client, target)
 
-    assert (response.status_code, response.json()["code"]) == (400, "self_report")
+    assert get_error(response) == (400, "self_report")
 
 
-def test_target_behind_a_block_is_not_found(viewer_client, user, other_user, target):
+def test_target_behind_a_block_is_not_found(other_client, user, other_user, target):
     BlockFactory(blocker=user, blocked=other_user)
 
-    assert send_report(viewer_client, target).status_code == 404
+    assert send_report(other_client, target).status_code == 404
 
 
-def test_followers_post_is_not_found_for_a_non_follower(viewer_client):
+def test_followers_post_is_not_found_for_a_non_follower(other_client):
     post = PostFactory(visibility="followers")
 
-    assert send_report(viewer_client, post).status_code == 404
+    assert send_report(other_client, post).status_code == 404
 
 
-def test_comment_on_an_invisible_post_is_not_found(viewer_client):
+def test_comment_on_an_invisible_post_is_not_found(other_client):
     comment = CommentFactory(post__visibility="followers")
 
-    assert send_report(viewer_client, comment).status_code == 404
+    assert send_report(other_client, comment).status_code == 404
 
 
-def test_id_of_another_target_type_is_not_found(viewer_client, post):
-    assert send_report(viewer_client, post, targetType="comment").status_code == 404
+def test_id_of_another_target_type_is_not_found(other_client, post):
+    assert send_report(other_client, post, targetType="comment").status_code == 404
 
 
-def test_61st_report_in_an_hour_is_rate_limited(viewer_client, post):
-    responses = [send_report(viewer_client, post) for _ in range(61)]
+def test_61st_report_in_an_hour_is_rate_limited(other_client, post):
+    responses = [send_report(other_client, post) for _ in range(61)]
 
     assert [response.status_code for response in responses[-2:]] == [204, 429]

@@ -1,15 +1,9 @@
-import pytest
 from django.utils import timezone
 
 from bellyleaf.accounts.tests.factories import UserFactory
 from bellyleaf.notifications.models import Notification, NotificationPrefs
 from bellyleaf.notifications.tests.factories import NotificationFactory
 from bellyleaf.notifications.tests.support import get_inbox, get_unread_count
-
-
-@pytest.fixture
-def other_client(create_client, other_user):
-    return create_client(other_user)
 
 
 def test_follow_notifies_followee(api_client, other_client, user, other_user):
@@ -37,7 +31,7 @@ def test_disabled_preference_suppresses_follow_notification(api_client, other_cl
     assert get_inbox(api_client) == []
 
 
-def test_hidden_user_notifies_nobody(create_client, user):
+def test_hidden_user_creates_no_notification(create_client, user):
     hidden_user = UserFactory(hidden_at=timezone.now())
 
     create_client(hidden_user).put(f"/users/{user.id}/follow")

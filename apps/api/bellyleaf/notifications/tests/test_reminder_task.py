@@ -12,7 +12,7 @@ NOW = datetime(2027, 1, 9, 19, 0, tzinfo=UTC)
 
 
 @pytest.fixture(autouse=True)
-def fixed_time(time_machine):
+def fixed_clock(time_machine):
     time_machine.move_to(NOW, tick=False)
 
 

@@ -22,3 +22,7 @@ def get_all_result_ids(client, path, **parameters):
 
 def get_counts(client, post):
     return client.get(f"/posts/{post.id}").json()["counts"]
+
+
+def list_comments(client, post):
+    return client.get(f"/posts/{post.id}/comments").json()["results"]

@@ -4,17 +4,13 @@ from django.utils import timezone
 from bellyleaf.posts.selectors import get_visible_comments
 from bellyleaf.posts.services import hide_comment
 from bellyleaf.posts.tests.factories import CommentFactory, PostFactory
-from bellyleaf.posts.tests.support import get_all_result_ids, get_ids
+from bellyleaf.posts.tests.support import get_all_result_ids, get_ids, list_comments
 from bellyleaf.relationships.models import Block
 
 
 @pytest.fixture
 def post(db):
     return PostFactory()
-
-
-def list_comments(client, post):
-    return client.get(f"/posts/{post.id}/comments").json()["results"]
 
 
 def test_created_comment_is_listed(api_client, post):

@@ -7,6 +7,7 @@ from bellyleaf.accounts.tests.factories import UserFactory
 from bellyleaf.meals.models import MealLog
 from bellyleaf.meals.tests.factories import MealLogFactory
 from bellyleaf.posts.tests.support import publish_meal
+from tests.support import get_used_count
 
 
 def publish_meals(client, user, meal_count, source):
@@ -14,12 +15,8 @@ def publish_meals(client, user, meal_count, source):
     return [publish_meal(client, meal) for meal in meals]
 
 
-def get_ai_post_count(client):
-    return client.get("/me/usage").json()["aiPosts"]["usedCount"]
-
-
 @pytest.mark.parametrize(("is_premium", "daily_limit"), [(False, 5), (True, 20)])
-def test_ai_post_over_daily_limit_is_refused(create_client, is_premium, daily_limit):
+def test_ai_post_over_daily_limit_is_rejected(create_client, is_premium, daily_limit):
     user = UserFactory(is_premium=is_premium)
 
     responses = publish_meals(create_client(user), user, daily_limit + 1, "ai")
@@ -42,7 +39,7 @@ def test_retry_counts_one_ai_post(api_client, user):
     publish_meal(api_client, meal)
     publish_meal(api_client, meal)
 
-    assert get_ai_post_count(api_client) == 1
+    assert get_used_count(api_client, "aiPosts") == 1
 
 
 def test_deleting_post_refunds_no_quota(api_client, user):
@@ -50,10 +47,10 @@ def test_deleting_post_refunds_no_quota(api_client, user):
 
     api_client.delete(f"/posts/{response.json()['id']}")
 
-    assert get_ai_post_count(api_client) == 1
+    assert get_used_count(api_client, "aiPosts") == 1
 
 
-def test_post_over_hourly_limit_is_refused(api_client, user):
+def test_post_over_hourly_limit_is_rejected(api_client, user):
     responses = publish_meals(api_client, user, 31, "manual")
 
     assert [response.status_code for response in responses] == [201] * 30 + [429]
@@ -69,12 +66,12 @@ def test_deleted_posts_count_toward_hourly_limit(api_client, user):
     assert response.status_code == 429
 
 
-def test_hourly_refusal_uses_no_ai_post_quota(api_client, user):
+def test_hourly_rejection_uses_no_ai_post_quota(api_client, user):
     publish_meals(api_client, user, 30, "manual")
 
     publish_meals(api_client, user, 1, "ai")
 
-    assert get_ai_post_count(api_client) == 0
+    assert get_used_count(api_client, "aiPosts") == 0
 
 
 def test_hourly_limit_ends_after_one_hour(api_client, user, time_machine):

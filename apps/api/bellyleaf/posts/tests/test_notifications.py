@@ -34,7 +34,7 @@ def test_repeated_toggle_notifies_once(api_client, post, kind):
     assert list_notification_types(post.author) == [kind]
 
 
-def test_own_actions_notify_nobody(create_client, post):
+def test_own_actions_create_no_notification(create_client, post):
     author_client = create_client(post.author)
 
     author_client.post(f"/posts/{post.id}/comments", {"body": "Thanks"})

@@ -18,12 +18,12 @@ from bellyleaf.quotas.services import (
 from tests.support import run_in_parallel
 
 
-def use_analyses(user, count, timezone_offset=0):
-    for _ in range(count):
+def increment_analyses(user, analysis_count, timezone_offset=0):
+    for _ in range(analysis_count):
         increment_usage(user, LimitType.ANALYSES, timezone_offset)
 
 
-def get_used_count(user, timezone_offset=0):
+def get_analysis_count(user, timezone_offset=0):
     return get_usage(user, timezone_offset)[LimitType.ANALYSES].used_count
 
 
@@ -46,29 +46,29 @@ def test_usage_reports_counts_against_the_limits_of_the_plan(create_client):
     }
 
 
-def test_use_beyond_the_limit_is_refused(user):
-    use_analyses(user, 5)
+def test_use_beyond_the_limit_is_rejected(user):
+    increment_analyses(user, 5)
 
     with pytest.raises(QuotaExceededError, match="5 analyses"):
-        use_analyses(user, 1)
+        increment_analyses(user, 1)
 
 
 def test_quota_resets_at_local_midnight(user, time_machine):
     time_machine.move_to(datetime(2027, 3, 1, 22, 59, tzinfo=UTC))
-    use_analyses(user, 5, timezone_offset=60)
+    increment_analyses(user, 5, timezone_offset=60)
 
     time_machine.move_to(datetime(2027, 3, 1, 23, 1, tzinfo=UTC))
 
-    assert get_used_count(user, timezone_offset=60) == 0
+    assert get_analysis_count(user, timezone_offset=60) == 0
 
 
 def test_quota_does_not_reset_at_utc_midnight(user, time_machine):
     time_machine.move_to(datetime(2027, 3, 1, 23, 59, tzinfo=UTC))
-    use_analyses(user, 5, timezone_offset=-480)
+    increment_analyses(user, 5, timezone_offset=-480)
 
     time_machine.move_to(datetime(2027, 3, 2, 0, 1, tzinfo=UTC))
 
-    assert get_used_count(user, timezone_offset=-480) == 5
+    assert get_analysis_count(user, timezone_offset=-480) == 5
 
 
 @pytest.mark.parametrize("header_value", ["-721", "841", "Europe/Berlin"])
@@ -79,51 +79,51 @@ def test_invalid_timezone_offset_is_named(api_client, header_value):
 
 
 def test_reservation_holds_the_last_use(user):
-    use_analyses(user, 4)
+    increment_analyses(user, 4)
 
     with reserve_usage(user, LimitType.ANALYSES, 0), pytest.raises(QuotaExceededError):
-        use_analyses(user, 1)
+        increment_analyses(user, 1)
 
 
 def test_committed_reservation_counts_once(user):
     with reserve_usage(user, LimitType.ANALYSES, 0) as reservation:
         commit_reservation(reservation)
 
-    assert get_used_count(user) == 1
+    assert get_analysis_count(user) == 1
 
 
 def test_reservation_is_released_after_an_error(user):
     with suppress(TimeoutError), reserve_usage(user, LimitType.ANALYSES, 0):
         raise TimeoutError
 
-    use_analyses(user, 5)
+    increment_analyses(user, 5)
 
-    assert get_used_count(user) == 5
+    assert get_analysis_count(user) == 5
 
 
 def test_reservation_that_is_never_released_expires(user, time_machine):
     with reserve_usage(user, LimitType.ANALYSES, 0):
         time_machine.move_to(timezone.now() + RESERVATION_LIFETIME)
 
-        use_analyses(user, 5)
+        increment_analyses(user, 5)
 
-    assert get_used_count(user) == 5
+    assert get_analysis_count(user) == 5
 
 
 def test_increment_rolls_back_with_the_enclosing_transaction(user):
     with suppress(RuntimeError), transaction.atomic():
-        use_analyses(user, 1)
+        increment_analyses(user, 1)
         raise RuntimeError
 
-    assert get_used_count(user) == 0
+    assert get_analysis_count(user) == 0
 
 
 @pytest.mark.django_db(transaction=True)
 def test_parallel_increments_stop_at_the_limit(user):
-    def try_to_use_analysis(_):
+    def increment_unless_exceeded(_):
         with suppress(QuotaExceededError):
-            use_analyses(user, 1)
+            increment_analyses(user, 1)
 
-    run_in_parallel(try_to_use_analysis, 20)
+    run_in_parallel(increment_unless_exceeded, 20)
 
-    assert get_used_count(user) == 5
+    assert get_analysis_count(user) == 5

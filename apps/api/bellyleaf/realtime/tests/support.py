@@ -4,7 +4,7 @@ from channels.testing import WebsocketCommunicator
 from config.asgi import application
 
 RECEIVE_TIMEOUT_SECONDS = 10
-SILENCE_SECONDS = 0.3
+NO_EVENT_TIMEOUT_SECONDS = 0.3
 
 
 class SocketClient(WebsocketCommunicator):
@@ -18,7 +18,7 @@ class SocketClient(WebsocketCommunicator):
         return (await self.receive_output(RECEIVE_TIMEOUT_SECONDS))["code"]
 
     async def has_no_event(self):
-        return await self.receive_nothing(SILENCE_SECONDS)
+        return await self.receive_nothing(NO_EVENT_TIMEOUT_SECONDS)
 
     async def subscribe_to_post(self, post_id):
         await self.send_json_to({"type": "subscription.set", "postId": str(post_id)})

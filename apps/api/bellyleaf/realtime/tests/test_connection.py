@@ -37,7 +37,7 @@ async def test_token_before_setup_closes_socket(anonymous_socket):
     assert await anonymous_socket.receive_close_code() == CloseCode.SETUP_REQUIRED
 
 
-async def test_socket_without_token_closes_at_deadline(open_socket, monkeypatch):
+async def test_socket_without_token_closes_after_timeout(open_socket, monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
     socket = await open_socket()
@@ -87,7 +87,7 @@ async def test_closed_socket_ignores_later_messages(anonymous_socket, token):
     assert await anonymous_socket.has_no_event()
 
 
-async def test_unknown_path_is_refused():
+async def test_unknown_path_is_rejected():
     socket = SocketClient("/unknown")
 
     is_connected, _ = await socket.connect()

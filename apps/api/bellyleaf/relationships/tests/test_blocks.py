@@ -6,6 +6,7 @@ from django.utils import timezone
 from bellyleaf.accounts.tests.factories import UserFactory
 from bellyleaf.relationships.models import Block, Follow
 from bellyleaf.relationships.tests.factories import BlockFactory, FollowFactory
+from tests.support import get_error
 
 
 def get_blocked_handles(client):
@@ -48,7 +49,7 @@ def test_blocked_user_can_block_blocker(api_client, user, other_user):
 def test_self_block_is_rejected(api_client, user):
     response = api_client.put(f"/users/{user.id}/block")
 
-    assert (response.status_code, response.json()["code"]) == (400, "self_relationship")
+    assert get_error(response) == (400, "self_relationship")
 
 
 def test_unknown_user_cannot_be_blocked(api_client):

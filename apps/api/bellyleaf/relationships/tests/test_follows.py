@@ -7,7 +7,7 @@ from bellyleaf.accounts.tests.factories import UserFactory
 from bellyleaf.notifications.models import Notification
 from bellyleaf.relationships.models import Follow
 from bellyleaf.relationships.tests.factories import BlockFactory, FollowFactory
-from tests.support import run_in_parallel
+from tests.support import get_error, run_in_parallel
 
 
 def test_follow_creates_relationship(api_client, user, other_user):
@@ -53,7 +53,7 @@ def test_unfollow_without_follow_succeeds(api_client):
 def test_self_follow_is_rejected(api_client, user):
     response = api_client.put(f"/users/{user.id}/follow")
 
-    assert (response.status_code, response.json()["code"]) == (400, "self_relationship")
+    assert get_error(response) == (400, "self_relationship")
 
 
 @pytest.mark.parametrize(
