@@ -72,7 +72,7 @@ function ExplanationFooter() {
 
   return (
     <View style={styles.footer}>
-      <AppText variant="caption" style={styles.disclaimer}>
+      <AppText variant="caption" maxFontSizeMultiplier={1.3} style={styles.disclaimer}>
         {MEDICAL_DISCLAIMER}
       </AppText>
       <QuotaBadge usage={usage?.explanations} />

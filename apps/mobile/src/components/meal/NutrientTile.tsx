@@ -25,14 +25,14 @@ export function NutrientTile({ label, range, color, scaleMax }: NutrientTileProp
         {label}
       </AppText>
       {range ? (
-        <AppText variant="heading" tabular>
+        <AppText variant="heading" tabular maxFontSizeMultiplier={1.4}>
           {formatRange(range)}
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {' g'}
           </AppText>
         </AppText>
       ) : (
-        <AppText variant="heading" color="textTertiary">
+        <AppText variant="heading" color="textTertiary" maxFontSizeMultiplier={1.4}>
           Unknown
         </AppText>
       )}

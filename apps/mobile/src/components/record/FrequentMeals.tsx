@@ -38,7 +38,7 @@ export function FrequentMeals({ meals, onSelect }: FrequentMealsProps) {
               size="thumbnail"
               style={styles.image}
             />
-            <AppText variant="chip" numberOfLines={2}>
+            <AppText variant="chip" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {meal.dishName}
             </AppText>
           </PressableScale>

@@ -85,6 +85,17 @@ test('at the limit, a photo can be added to a manual entry', async () => {
   });
 });
 
+test('at the limit, a draft whose photo was never uploaded resumes as a manual entry', async () => {
+  mockMealEntryApi({ usedCount: 5 });
+  const { findOpenedDraft } = await renderOpenSheet();
+  const draft = createEmptyDraft({ routeName: 'Analyzing', localPhoto: 'draft.jpg' });
+  act(() => putDraft({ ...draft, hasUnsavedChanges: true }));
+
+  await pressButton('Resume draft');
+
+  expect((await findOpenedDraft())?.routeName).toBe('ReviewMeal');
+});
+
 test('a denied permission offers the system settings', async () => {
   const { services } = await renderOpenSheet({
     photoPicker: { requestPermission: async () => false },

@@ -24,7 +24,7 @@ import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
 import { useToday } from '@/hooks/useToday';
 import type { PhotoSource } from '@/services';
-import { replacePhoto } from '@/state/mealDrafts/mealDraft';
+import { type MealDraft, replacePhoto } from '@/state/mealDrafts/mealDraft';
 import { spacing } from '@/theme';
 import { formatDay } from '@/utils/dateFormat';
 
@@ -40,6 +40,7 @@ export function RecordSheet() {
   const today = useToday();
   const isOnline = useIsOnline();
   const isAtLimit = useRemainingAnalysisCount() === 0;
+  const canAnalyze = isOnline && !isAtLimit;
   const { data: frequentMeals = [] } = useFrequentMealsQuery();
   const { openDraft, startManualMeal, startPhotoMeal, logMealAgain } = useStartMealDraft();
   const { pickMealPhoto, isPicking, permissionSheetProps } = useMealPhotoPicker();
@@ -60,7 +61,7 @@ export function RecordSheet() {
   }
 
   function handlePhoto(photo: PickedPhoto, mealDate: string | undefined) {
-    startPhotoMeal(photo, isOnline && !isAtLimit ? 'Analyzing' : 'ReviewMeal', mealDate);
+    startPhotoMeal(photo, canAnalyze ? 'Analyzing' : 'ReviewMeal', mealDate);
   }
 
   function pickPhoto(source: PhotoSource) {
@@ -70,6 +71,12 @@ export function RecordSheet() {
   function selectSource(source: PhotoSource) {
     setSelectedSource(source);
     closeSheet(isAtLimit ? limitSheet.open : () => pickPhoto(source));
+  }
+
+  function resumeDraft(draft: MealDraft) {
+    // An uploaded photo may have a finished analysis, which the server returns without quota.
+    const canGetAnalysis = canAnalyze || draft.baseMeal.photoKey !== null;
+    openDraft(canGetAnalysis ? draft : { ...draft, routeName: 'ReviewMeal' });
   }
 
   function startManualEntry() {
@@ -104,7 +111,7 @@ export function RecordSheet() {
           />
         )}
         <DraftList
-          onResume={(draft) => closeSheet(() => openDraft(draft))}
+          onResume={(draft) => closeSheet(() => resumeDraft(draft))}
           onDiscard={(draft) => closeSheet(() => setMealIdToDiscard(draft.baseMeal.id))}
         />
         <PhotoSourceTiles onSelect={selectSource} />
