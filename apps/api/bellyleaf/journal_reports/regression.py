@@ -5,7 +5,7 @@ from typing import NamedTuple
 import numpy as np
 from numpy.typing import NDArray
 
-# scipy.stats has the same t distribution, but importing it takes much more memory.
+# scipy.stats has the same t distribution, but importing it takes about 50 MB more memory.
 from scipy.special import stdtr
 
 FloatArray = NDArray[np.float64]
