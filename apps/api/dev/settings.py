@@ -26,7 +26,7 @@ INSTALLED_APPS += ["corsheaders", "dev"]
 SECURE_SSL_REDIRECT = False
 THROTTLE_RATES["sign_in"] = None
 
-if not APPLE_CLIENT_ID:
+if not os.environ.get("APPLE_CLIENT_ID"):
     APPLE_CLIENT_ID = "app.bellyleaf.dev"
     APPLE_KEYS_URL = f"http://127.0.0.1:{API_PORT}/dev/apple/keys"
 

@@ -7,6 +7,7 @@ import {
 } from './support/moderation';
 import { openProfile } from './support/people';
 import { clickButton, createComment, createPost } from './support/posts';
+import { openSettings } from './support/settings';
 
 test('a reported post is hidden by a moderator and marked as hidden for its author', async ({
   page,
@@ -95,8 +96,7 @@ test('a hidden user sees the mark on their own profile', async ({
 test('Settings offers a member no moderation queue', async ({ page, account, openApp }) => {
   await openApp(account);
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await clickButton(page, 'Settings');
+  await openSettings(page);
 
   await expect(page.getByRole('button', { name: 'Blocked users' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Moderation queue' })).toBeHidden();

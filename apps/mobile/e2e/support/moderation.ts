@@ -4,6 +4,7 @@ import type { ContentReportInput } from '@/api/generated';
 
 import type { Account } from './accounts';
 import { clickButton } from './posts';
+import { openSettings } from './settings';
 
 export function createReport(reporter: Account, report: ContentReportInput): Promise<void> {
   return reporter.api.post('/content-reports', report);
@@ -18,8 +19,7 @@ export async function submitReport(page: Page, reasonLabel: string, note = ''): 
 }
 
 export async function openModerationQueue(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await clickButton(page, 'Settings');
+  await openSettings(page);
   await clickButton(page, 'Moderation queue');
 }
 

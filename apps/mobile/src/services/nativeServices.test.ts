@@ -2,6 +2,7 @@ import { Linking, Platform } from 'react-native';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
+import { nativeAppleSignIn } from './nativeAppleSignIn';
 import { nativeServices } from './nativeServices';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
@@ -19,4 +20,8 @@ test('each platform has its own date and time picker', () => {
   });
 
   expect(nativeServices.DateTimePicker).toBe(expectedPicker);
+});
+
+test('Apple sign-in exists only on iOS', () => {
+  expect(nativeServices.appleSignIn).toBe(Platform.OS === 'ios' ? nativeAppleSignIn : null);
 });

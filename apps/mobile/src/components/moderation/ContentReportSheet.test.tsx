@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 import { useState } from 'react';
 
-import { renderWithProviders } from '@/testing';
+import { mockServer, renderWithProviders } from '@/testing';
 import { createTestProfile, mockError, mockNoContent } from '@/testing/peopleFixtures';
 
 import { ContentReportSheet } from './ContentReportSheet';
@@ -72,4 +73,19 @@ test('keeps the note and shows an error when the request fails', async () => {
 
   await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(/try again/));
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Promises a cure');
+});
+
+test('shows a toast when the request fails after the sheet was dismissed', async () => {
+  let failRequest = () => {};
+  const response = new Promise<Response>((resolve) => {
+    failRequest = () => resolve(HttpResponse.error());
+  });
+  mockServer.use(http.post('*/content-reports', () => response));
+  await submitReport();
+  await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+  await waitFor(() => expect(screen.queryByText('Report post')).not.toBeOnTheScreen());
+
+  failRequest();
+
+  expect(await screen.findByText(/Your report wasn't sent/)).toBeOnTheScreen();
 });

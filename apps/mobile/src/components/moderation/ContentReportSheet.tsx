@@ -98,7 +98,7 @@ export function ContentReportSheet({
           </>
         }
       >
-        <AppText variant="bodySmall">{`We won't tell @${user.handle} who sent it.`}</AppText>
+        <AppText variant="bodySmall">Your report is anonymous.</AppText>
         <Controller
           control={control}
           name="reason"

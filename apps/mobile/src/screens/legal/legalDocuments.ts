@@ -71,7 +71,7 @@ export const LEGAL_DOCUMENTS: Record<DocumentName, LegalDocument> = {
       },
       {
         heading: 'Export and deletion',
-        body: 'Both are in Settings. A deleted account disappears at once, and its data and photos are erased from our servers within 30 days. We keep only the store numbers and dates of purchases, no longer linked to your account.',
+        body: 'Both are in Settings. A deleted account disappears at once, and its data and photos are erased from our servers within 30 days. We keep only the store numbers and dates of purchases, no longer linked to your account. If you signed in with Apple and Bellyleaf is still listed in your Apple Account settings afterward, remove it there.',
       },
     ],
   },
