@@ -7,6 +7,7 @@ from django.utils import timezone
 from bellyleaf.account_data.registry import USER_TABLES
 from bellyleaf.accounts.models import SignInCode, User
 from bellyleaf.accounts.sessions import revoke_sessions
+from bellyleaf.common.transactions import run_throttled_transaction
 from bellyleaf.photo_storage.services import delete_photos
 
 # Each batch is one transaction, during which no request can write to SQLite.
@@ -54,5 +55,5 @@ def purge_user(user_id: UUID) -> None:
 
 def _delete_in_batches(rows: QuerySet[Model]) -> None:
     while primary_keys := list(rows.order_by().values_list("pk", flat=True)[:PURGE_BATCH_SIZE]):
-        with transaction.atomic():
+        with run_throttled_transaction():
             rows.model._default_manager.filter(pk__in=primary_keys).delete()

@@ -6,6 +6,7 @@ from django.core.files.storage import default_storage
 from django.db import transaction
 from django.db.models import QuerySet
 
+from bellyleaf.common.transactions import run_throttled_transaction
 from bellyleaf.photo_storage.errors import PhotoNotFoundError
 from bellyleaf.photo_storage.images import render_photo_sizes
 from bellyleaf.photo_storage.models import Photo, PhotoSize
@@ -30,7 +31,7 @@ def store_photo(owner_id: UUID, file: IO[bytes]) -> Photo:
 def delete_photos(photos: QuerySet[Photo]) -> None:
     """Delete each photo that still matches `photos` once the write lock is held."""
     for photo_id in photos.values_list("id", flat=True):
-        with transaction.atomic():
+        with run_throttled_transaction():
             if photo := photos.filter(id=photo_id).first():
                 _delete_files(photo)
                 photo.delete()
