@@ -1,5 +1,6 @@
-"""Word-prefix search over dish and ingredient names, ignoring case and accents."""
+"""Word-prefix search over dish and ingredient names, ignoring case, accents and plurals."""
 
+import re
 from collections.abc import Iterable
 from typing import Any
 
@@ -10,6 +11,8 @@ from bellyleaf.posts.models import Post, PostSearchWord
 
 MAX_INDEXED_MATCH_COUNT = 5000
 MAX_CANDIDATE_COUNT = 300
+# Without its ending, a term is a prefix of the singular and the plural: berr, tomato, peach, egg.
+INFLECTION_PATTERN = re.compile(r"((?<=rr)(y|ies)|(?<=o)es|(?<=[cs]h)es|(?<=\w\w[^s])s)$")
 
 
 def build_search_text(names: Iterable[str]) -> str:
@@ -29,7 +32,7 @@ def search_posts(posts: QuerySet[Post, Any], text: str) -> QuerySet[Post, Any]:
     Frequent matches fill a page after a short newest-first scan. Rare matches would need a scan of
     every post, so the word index supplies their few candidates instead.
     """
-    terms = split_search_terms(text)
+    terms = [INFLECTION_PATTERN.sub("", term) for term in split_search_terms(text)]
     if not terms:
         return posts.none()
 

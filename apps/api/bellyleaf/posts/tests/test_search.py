@@ -25,6 +25,21 @@ def test_search_requires_every_term_to_start_a_word(api_client, text):
     assert search_post_ids(api_client, text) == []
 
 
+@pytest.mark.parametrize(
+    ("text", "dish_name"),
+    [
+        ("eggs", "Fried egg"),
+        ("tomatoes", "Tomato soup"),
+        ("peaches", "Peach tart"),
+        ("blueberry", "Oats with blueberries"),
+    ],
+)
+def test_singular_and_plural_match_each_other(api_client, text, dish_name):
+    post = PostFactory(dish_name=dish_name)
+
+    assert search_post_ids(api_client, text) == get_ids(post)
+
+
 def test_search_matches_ingredient_name(api_client, user):
     ingredient = IngredientFactory(meal__user=user, name="Jalapeño")
     post = publish_meal(api_client, ingredient.meal).json()
