@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { DateTimeSheet } from '@/components/dateTime/DateTimeSheet';
+import { DateTimeSheet } from '@/components/date-time/DateTimeSheet';
 import type { DateTimePickerProps } from '@/services';
 import { radius, spacing, typography, useTheme } from '@/theme';
 import { parseClockTime } from '@/utils/clockTime';

@@ -6,9 +6,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { findItem } from '@/state/syncQueue/queueState';
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
-import type { Snapshot } from '@/state/syncQueue/types';
+import { findItem } from '@/state/sync-queue/queueState';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import type { Snapshot } from '@/state/sync-queue/types';
 import type { DateRange } from '@/utils/calendar';
 
 import { hasErrorCode } from './errors';

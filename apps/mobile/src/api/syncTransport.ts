@@ -1,5 +1,5 @@
 import type { PhotoFileService } from '@/services';
-import type { SyncTransport } from '@/state/syncQueue/types';
+import type { SyncTransport } from '@/state/sync-queue/types';
 
 import {
   deleteGutRecord,

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useServices } from '@/services';
 import { deletePhotoIfUnused } from '@/state/localPhotos';
-import { getDraft, removeDraft } from '@/state/mealDrafts/mealDraftStore';
+import { getDraft, removeDraft } from '@/state/meal-drafts/mealDraftStore';
 
 export function useDiscardDraft(): (mealId: string) => void {
   const { photoFiles } = useServices();

@@ -7,8 +7,8 @@ import { mealResource } from '@/api/meals';
 import { uploadLocalPhoto } from '@/api/photos';
 import { usageQueryKey } from '@/api/usage';
 import { type PhotoFileService, useServices } from '@/services';
-import type { MealDraft } from '@/state/mealDrafts/mealDraft';
-import { getDraft, updateDraft } from '@/state/mealDrafts/mealDraftStore';
+import type { MealDraft } from '@/state/meal-drafts/mealDraft';
+import { getDraft, updateDraft } from '@/state/meal-drafts/mealDraftStore';
 
 function getPhotoId(draft: MealDraft): string | null {
   return draft.localPhoto ?? draft.baseMeal.photoKey;

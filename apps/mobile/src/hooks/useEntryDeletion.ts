@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { showSuccessToast } from '@/components/ui/toasts';
-import { enqueueOperation } from '@/state/syncQueue/syncQueueStore';
+import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 
 const TOAST_TEXTS = { deleteMeal: 'Meal deleted', deleteGutRecord: 'Gut record deleted' };
 

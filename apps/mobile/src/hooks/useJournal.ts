@@ -1,6 +1,6 @@
 import { gutRecordResource } from '@/api/gutRecords';
 import { mealResource } from '@/api/meals';
-import { overlayGutRecords, overlayMeals } from '@/state/syncQueue/overlay';
+import { overlayGutRecords, overlayMeals } from '@/state/sync-queue/overlay';
 import type { DateRange } from '@/utils/calendar';
 
 import { useJournalEntries } from './useJournalEntries';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import { type JournalResource, useEntrySnapshot, useMonthSnapshots } from '@/api/journalSnapshots';
-import { EMPTY_SNAPSHOT } from '@/state/syncQueue/overlay';
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
-import type { QueueState, Snapshot } from '@/state/syncQueue/types';
+import { EMPTY_SNAPSHOT } from '@/state/sync-queue/overlay';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import type { QueueState, Snapshot } from '@/state/sync-queue/types';
 import { type DateRange, getCoveringMonths, isInRange } from '@/utils/calendar';
 
 type DatedEntry = { id: string; localDate: string };

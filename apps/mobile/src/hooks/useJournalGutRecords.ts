@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { gutRecordResource, useGutRecordHistoryQuery } from '@/api/gutRecords';
-import { overlayGutRecords } from '@/state/syncQueue/overlay';
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
+import { overlayGutRecords } from '@/state/sync-queue/overlay';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 
 import { useJournalEntry } from './useJournalEntries';
 

@@ -1,7 +1,7 @@
 import { mealResource, useLatestMealsQuery } from '@/api/meals';
-import { overlayMeals } from '@/state/syncQueue/overlay';
-import { enqueueOperation, useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
-import type { MealSave } from '@/state/syncQueue/types';
+import { overlayMeals } from '@/state/sync-queue/overlay';
+import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import type { MealSave } from '@/state/sync-queue/types';
 import { type DateRange, getMonthRange } from '@/utils/calendar';
 
 import { useJournalEntries, useJournalEntry } from './useJournalEntries';

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useCurrentUser } from '@/api/account';
 import { type PhotoSource, type TemporaryPhoto, useServices } from '@/services';
 import { createAccountStore } from '@/state/accountStore';
-import type { MealDraft } from '@/state/mealDrafts/mealDraft';
+import type { MealDraft } from '@/state/meal-drafts/mealDraft';
 
 type PhotoPurpose = 'meal' | 'avatar';
 

@@ -6,9 +6,9 @@ import {
   createNewMeal,
   getNewMealTime,
   type MealDraft,
-} from '@/state/mealDrafts/mealDraft';
-import { getDraft, putDraft } from '@/state/mealDrafts/mealDraftStore';
-import type { JournalMeal } from '@/state/syncQueue/types';
+} from '@/state/meal-drafts/mealDraft';
+import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { canAnalyzePhoto } from '@/utils/meals';
 
 import type { PickedPhoto } from './usePhotoPicker';

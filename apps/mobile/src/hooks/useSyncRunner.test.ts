@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { getSession } from '@/state/sessionStore';
-import { enqueueOperation, useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
+import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import { API_URL, createTestUser, mockServer, renderHookWithProviders } from '@/testing';
 import { createMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';

@@ -16,10 +16,10 @@ import { usageQueryKey } from '@/api/usage';
 import { useServices } from '@/services';
 import { deletePhotoIfUnused } from '@/state/localPhotos';
 import { isSignedInAs, useSessionStore } from '@/state/sessionStore';
-import { countUnsyncedEntries } from '@/state/syncQueue/queueState';
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
-import { startSyncRunner, type SyncRunner } from '@/state/syncQueue/syncRunner';
-import type { SyncOperation } from '@/state/syncQueue/types';
+import { countUnsyncedEntries } from '@/state/sync-queue/queueState';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import { startSyncRunner, type SyncRunner } from '@/state/sync-queue/syncRunner';
+import type { SyncOperation } from '@/state/sync-queue/types';
 
 let activeRunner: SyncRunner | null = null;
 

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { StyleSheet } from 'react-native';
 
-import { DateTimeSheet } from '@/components/dateTime/DateTimeSheet';
+import { DateTimeSheet } from '@/components/date-time/DateTimeSheet';
 
 import type { DateTimePickerProps } from './types';
 

@@ -2,10 +2,10 @@ import { createStore } from 'zustand';
 
 import { ApiError } from '@/api/errors';
 import type { GutRecord, Meal } from '@/api/generated';
-import { EMPTY_SNAPSHOT, overlayGutRecords, overlayMeals } from '@/state/syncQueue/overlay';
-import { addOperation, EMPTY_QUEUE_STATE, removeOperation } from '@/state/syncQueue/queueState';
-import { startSyncRunner } from '@/state/syncQueue/syncRunner';
-import type { MealSave, Snapshot, SyncOperation, SyncTransport } from '@/state/syncQueue/types';
+import { EMPTY_SNAPSHOT, overlayGutRecords, overlayMeals } from '@/state/sync-queue/overlay';
+import { addOperation, EMPTY_QUEUE_STATE, removeOperation } from '@/state/sync-queue/queueState';
+import { startSyncRunner } from '@/state/sync-queue/syncRunner';
+import type { MealSave, Snapshot, SyncOperation, SyncTransport } from '@/state/sync-queue/types';
 
 import { FakeJournalServer } from './FakeJournalServer';
 import { createGutRecord } from './gutRecordFixtures';

@@ -3,8 +3,8 @@ import { http, HttpResponse } from 'msw';
 import type { ElementType } from 'react';
 
 import type { Analysis, IngredientsInput, Meal, MealIngredient } from '@/api/generated';
-import { createDraft, type MealDraft } from '@/state/mealDrafts/mealDraft';
-import { putDraft, useDraft } from '@/state/mealDrafts/mealDraftStore';
+import { createDraft, type MealDraft } from '@/state/meal-drafts/mealDraft';
+import { putDraft, useDraft } from '@/state/meal-drafts/mealDraftStore';
 
 import { catalogHandlers } from './catalogFixtures';
 import { API_URL } from './environment';

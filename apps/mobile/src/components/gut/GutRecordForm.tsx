@@ -4,7 +4,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { GutRecordInput } from '@/api/generated';
-import { DateTimeField } from '@/components/dateTime/DateTimeField';
+import { DateTimeField } from '@/components/date-time/DateTimeField';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -17,7 +17,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useSheet } from '@/components/ui/useSheet';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { enqueueOperation } from '@/state/syncQueue/syncQueueStore';
+import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 import { spacing } from '@/theme';
 import {
   type GutRecordFormValues,

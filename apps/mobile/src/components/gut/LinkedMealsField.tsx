@@ -9,7 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useJournalMeal, useJournalMeals } from '@/hooks/useJournalMeals';
-import type { JournalMeal } from '@/state/syncQueue/types';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
 import { formatTime } from '@/utils/dateFormat';
 import { addDays, toLocalDate } from '@/utils/dates';

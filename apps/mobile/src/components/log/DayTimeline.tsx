@@ -1,4 +1,4 @@
-import type { JournalGutRecord, JournalMeal } from '@/state/syncQueue/types';
+import type { JournalGutRecord, JournalMeal } from '@/state/sync-queue/types';
 import { formatTime } from '@/utils/dateFormat';
 
 import { GutRecordCard } from './GutRecordCard';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
-import type { SyncState } from '@/state/syncQueue/types';
+import type { SyncState } from '@/state/sync-queue/types';
 import { radius, spacing } from '@/theme';
 
 import { RejectionPanel } from './RejectionPanel';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ComfortFace } from '@/components/gut/ComfortFace';
 import { StoolDrawing } from '@/components/gut/StoolDrawing';
 import { Icon } from '@/components/ui/Icon';
-import type { JournalGutRecord } from '@/state/syncQueue/types';
+import type { JournalGutRecord } from '@/state/sync-queue/types';
 import { createStyleHook } from '@/theme';
 import { describeGutValues } from '@/utils/gutRecords';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MealImage } from '@/components/meal/MealImage';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
-import type { JournalMeal } from '@/state/syncQueue/types';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { formatTime } from '@/utils/dateFormat';
 import { getMealTitle, MEAL_TYPE_LABELS } from '@/utils/meals';
 import { formatRange } from '@/utils/nutrition';

@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button';
-import { EMPTY_SNAPSHOT, overlayGutRecords, overlayMeals } from '@/state/syncQueue/overlay';
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
-import type { QueueState } from '@/state/syncQueue/types';
+import { EMPTY_SNAPSHOT, overlayGutRecords, overlayMeals } from '@/state/sync-queue/overlay';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import type { QueueState } from '@/state/sync-queue/types';
 
 interface RejectedEntryLinkProps {
   selectedDate: string;

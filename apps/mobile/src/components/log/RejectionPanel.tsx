@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useSheet } from '@/components/ui/useSheet';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
-import { discardOperation } from '@/state/syncQueue/syncQueueStore';
+import { discardOperation } from '@/state/sync-queue/syncQueueStore';
 import { spacing } from '@/theme';
 
 interface RejectionPanelProps {

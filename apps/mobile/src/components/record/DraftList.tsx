@@ -4,8 +4,8 @@ import { MealImage } from '@/components/meal/MealImage';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import type { MealDraft } from '@/state/mealDrafts/mealDraft';
-import { useUnsavedDrafts } from '@/state/mealDrafts/mealDraftStore';
+import type { MealDraft } from '@/state/meal-drafts/mealDraft';
+import { useUnsavedDrafts } from '@/state/meal-drafts/mealDraftStore';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
 import { getMealTitle } from '@/utils/meals';
 

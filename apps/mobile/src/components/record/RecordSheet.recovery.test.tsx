@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { PhotoButton } from '@/components/review/PhotoButton';
 import { useRecordSheetStore } from '@/hooks/useRecordSheet';
-import { getDraft, putDraft } from '@/state/mealDrafts/mealDraftStore';
+import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
 import { renderWithProviders } from '@/testing';
 import { createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
 

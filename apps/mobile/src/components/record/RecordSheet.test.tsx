@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useRecordSheetStore } from '@/hooks/useRecordSheet';
 import type { AppServices } from '@/services';
-import { getDraft, putDraft } from '@/state/mealDrafts/mealDraftStore';
+import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
 import { createFakeServices, renderWithProviders, setOnline } from '@/testing';
 import { createAiMeal, createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
 

@@ -24,7 +24,7 @@ import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
 import { useToday } from '@/hooks/useToday';
 import type { PhotoSource } from '@/services';
-import { type MealDraft, replacePhoto } from '@/state/mealDrafts/mealDraft';
+import { type MealDraft, replacePhoto } from '@/state/meal-drafts/mealDraft';
 import { spacing } from '@/theme';
 import { formatDay } from '@/utils/dateFormat';
 

@@ -1,6 +1,6 @@
 import { Notice } from '@/components/ui/Notice';
-import { countUnsyncedEntries } from '@/state/syncQueue/queueState';
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
+import { countUnsyncedEntries } from '@/state/sync-queue/queueState';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import { formatCount } from '@/utils/text';
 
 export function UnsyncedNotice() {

@@ -6,7 +6,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { spacing } from '@/theme';
 import { parseAmountInput } from '@/utils/amountInput';
 import { formatAmount } from '@/utils/meals';
-import type { RowValues } from '@/state/mealDrafts/mealForm';
+import type { RowValues } from '@/state/meal-drafts/mealForm';
 
 interface AmountMessageProps extends Pick<RowValues, 'amount' | 'unit'> {
   errorMessage: string | undefined;

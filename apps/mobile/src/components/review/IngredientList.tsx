@@ -10,7 +10,7 @@ import {
   EMPTY_ROW_VALUES,
   MAX_INGREDIENT_COUNT,
   type MealFormValues,
-} from '@/state/mealDrafts/mealForm';
+} from '@/state/meal-drafts/mealForm';
 import { spacing } from '@/theme';
 
 import { IngredientRowFields } from './IngredientRowFields';

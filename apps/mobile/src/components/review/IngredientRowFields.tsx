@@ -6,7 +6,7 @@ import { ExplanationButton } from '@/components/evidence/ExplanationButton';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheet } from '@/components/ui/useSheet';
-import type { MealFormValues } from '@/state/mealDrafts/mealForm';
+import type { MealFormValues } from '@/state/meal-drafts/mealForm';
 import { spacing } from '@/theme';
 
 import { AmountField } from './AmountField';

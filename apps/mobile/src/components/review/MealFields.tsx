@@ -2,11 +2,11 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { MealType } from '@/api/generated';
-import { DateTimeField } from '@/components/dateTime/DateTimeField';
+import { DateTimeField } from '@/components/date-time/DateTimeField';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { MealFormValues } from '@/state/mealDrafts/mealForm';
+import type { MealFormValues } from '@/state/meal-drafts/mealForm';
 import { spacing } from '@/theme';
 import type { EntryTime } from '@/utils/dates';
 import { getDefaultMealType, MEAL_TYPE_LABELS } from '@/utils/meals';

@@ -1,5 +1,5 @@
 import { AppText } from '@/components/ui/AppText';
-import { MAX_NAME_LENGTH } from '@/state/mealDrafts/mealForm';
+import { MAX_NAME_LENGTH } from '@/state/meal-drafts/mealForm';
 import { countCharacters } from '@/utils/text';
 
 const MIN_DISPLAYED_COUNT = 80;

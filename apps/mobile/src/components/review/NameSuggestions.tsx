@@ -6,7 +6,7 @@ import type { Food } from '@/api/generated';
 import { Chip } from '@/components/ui/Chip';
 import { FoodIcon } from '@/components/ui/FoodIcon';
 import { useIngredientSuggestions } from '@/hooks/useIngredientSuggestions';
-import type { MealFormValues } from '@/state/mealDrafts/mealForm';
+import type { MealFormValues } from '@/state/meal-drafts/mealForm';
 import { spacing } from '@/theme';
 
 interface NameSuggestionsProps {

@@ -6,8 +6,8 @@ import { useSheet } from '@/components/ui/useSheet';
 import { useMealPhotoPicker } from '@/hooks/useMealPhotoPicker';
 import { type PhotoSource, useServices } from '@/services';
 import { deletePhotoIfUnused } from '@/state/localPhotos';
-import { replacePhoto } from '@/state/mealDrafts/mealDraft';
-import { getDraft, updateDraft } from '@/state/mealDrafts/mealDraftStore';
+import { replacePhoto } from '@/state/meal-drafts/mealDraft';
+import { getDraft, updateDraft } from '@/state/meal-drafts/mealDraftStore';
 
 export function PhotoButton({ mealId, hasPhoto }: { mealId: string; hasPhoto: boolean }) {
   const { photoFiles } = useServices();

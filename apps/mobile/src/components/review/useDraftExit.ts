@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import type { MenuAction } from '@/components/ui/ActionMenuSheet';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import type { MealDraft } from '@/state/mealDrafts/mealDraft';
-import { getDraft } from '@/state/mealDrafts/mealDraftStore';
+import type { MealDraft } from '@/state/meal-drafts/mealDraft';
+import { getDraft } from '@/state/meal-drafts/mealDraftStore';
 
 /** On leaving the screen, drops an unchanged draft and asks what to do with a changed one. */
 export function useDraftExit({ baseMeal, isNewMeal, hasUnsavedChanges }: MealDraft) {

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { MealDraft } from '@/state/mealDrafts/mealDraft';
-import { updateDraft } from '@/state/mealDrafts/mealDraftStore';
-import { createMealSchema, type MealFormValues } from '@/state/mealDrafts/mealForm';
+import type { MealDraft } from '@/state/meal-drafts/mealDraft';
+import { updateDraft } from '@/state/meal-drafts/mealDraftStore';
+import { createMealSchema, type MealFormValues } from '@/state/meal-drafts/mealForm';
 import { hasPhoto } from '@/utils/meals';
 
 /** Returns a form that starts from the draft's values and writes each change back to it. */

@@ -3,8 +3,8 @@ import { useIngredientCatalog } from '@/api/ingredients';
 import { ESTIMATE_DEBOUNCE_MS, useCatalogEstimateQuery } from '@/api/mealEstimates';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { type MealDraft, NO_NUTRITION, toMealTimeFields } from '@/state/mealDrafts/mealDraft';
-import { parseRows } from '@/state/mealDrafts/mealForm';
+import { type MealDraft, NO_NUTRITION, toMealTimeFields } from '@/state/meal-drafts/mealDraft';
+import { parseRows } from '@/state/meal-drafts/mealForm';
 import { getDistinctPlants, haveSameRows, resolveRow } from '@/utils/ingredientRows';
 
 export interface MealPreview {

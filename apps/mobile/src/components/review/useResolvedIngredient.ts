@@ -2,7 +2,7 @@ import type { MealIngredient } from '@/api/generated';
 import { useIngredientCatalog } from '@/api/ingredients';
 import { ESTIMATE_DEBOUNCE_MS, useCatalogEstimateQuery } from '@/api/mealEstimates';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { EMPTY_ROW_VALUES, parseRows } from '@/state/mealDrafts/mealForm';
+import { EMPTY_ROW_VALUES, parseRows } from '@/state/meal-drafts/mealForm';
 import { findFoodByName, findRowByName, resolveRow } from '@/utils/ingredientRows';
 
 /**

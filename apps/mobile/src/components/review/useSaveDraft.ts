@@ -5,7 +5,7 @@ import { showErrorToast } from '@/components/ui/toasts';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useSaveMeal } from '@/hooks/useJournalMeals';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
-import { type MealDraft, NO_NUTRITION } from '@/state/mealDrafts/mealDraft';
+import { type MealDraft, NO_NUTRITION } from '@/state/meal-drafts/mealDraft';
 
 import type { MealPreview } from './useMealPreview';
 

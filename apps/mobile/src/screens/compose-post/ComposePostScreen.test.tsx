@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { discardOperation, enqueueOperation } from '@/state/syncQueue/syncQueueStore';
+import { discardOperation, enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 import { API_URL, mockServer, renderScreen, setOnline } from '@/testing';
 import { createMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';

@@ -15,7 +15,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { usePostPreferencesStore } from '@/state/postPreferencesStore';
-import type { JournalMeal } from '@/state/syncQueue/types';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { spacing } from '@/theme';
 import { countCharacters } from '@/utils/text';
 

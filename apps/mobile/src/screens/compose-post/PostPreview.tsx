@@ -8,7 +8,7 @@ import { PostSummary } from '@/components/post/PostSummary';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import type { JournalMeal } from '@/state/syncQueue/types';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { spacing } from '@/theme';
 
 interface PostPreviewProps {

@@ -1,7 +1,7 @@
 import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import { Notice } from '@/components/ui/Notice';
-import type { SyncState } from '@/state/syncQueue/types';
+import type { SyncState } from '@/state/sync-queue/types';
 
 const HOURLY_LIMIT_MESSAGE =
   'You can share 30 posts an hour. Your meal is saved, so try again a little later.';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import { renderScreen } from '@/testing';
 import { createGutRecord } from '@/testing/gutRecordFixtures';
 import { createMeal } from '@/testing/mealFixtures';

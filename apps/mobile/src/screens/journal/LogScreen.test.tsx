@@ -3,8 +3,8 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { http, HttpResponse } from 'msw';
 import { Dimensions } from 'react-native';
 
-import { enqueueOperation, useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
-import type { SyncOperation } from '@/state/syncQueue/types';
+import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import type { SyncOperation } from '@/state/sync-queue/types';
 import { API_URL, mockServer, renderScreen, setOnline } from '@/testing';
 import { createGutRecord } from '@/testing/gutRecordFixtures';
 import { createMeal } from '@/testing/mealFixtures';

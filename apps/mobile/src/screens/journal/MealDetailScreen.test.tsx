@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse, type JsonBodyType } from 'msw';
 
 import type { Meal } from '@/api/generated';
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import { API_URL, createTestUsage, mockServer, renderScreen, setOnline } from '@/testing';
 import { catalogHandlers } from '@/testing/catalogFixtures';
 import { createMeal } from '@/testing/mealFixtures';

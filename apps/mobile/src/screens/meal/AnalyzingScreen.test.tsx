@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { getDraft } from '@/state/mealDrafts/mealDraftStore';
+import { getDraft } from '@/state/meal-drafts/mealDraftStore';
 import { API_URL, mockServer } from '@/testing';
 import { createAnalysis, createEmptyDraft, renderDraftScreen } from '@/testing/mealDraftFixtures';
 

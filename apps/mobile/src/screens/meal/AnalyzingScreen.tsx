@@ -18,8 +18,8 @@ import { useDraftAnalysis } from '@/hooks/useDraftAnalysis';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import type { RootStackScreenProps } from '@/navigation/types';
-import { applyAnalysis } from '@/state/mealDrafts/mealDraft';
-import { updateDraft, useDraft } from '@/state/mealDrafts/mealDraftStore';
+import { applyAnalysis } from '@/state/meal-drafts/mealDraft';
+import { updateDraft, useDraft } from '@/state/meal-drafts/mealDraftStore';
 import { radius, spacing } from '@/theme';
 
 const MUTATION_CALLBACKS = { onError: () => triggerHaptic('error') };

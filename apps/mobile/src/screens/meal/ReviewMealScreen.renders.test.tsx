@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createDraft } from '@/state/mealDrafts/mealDraft';
+import { createDraft } from '@/state/meal-drafts/mealDraft';
 import { createAiMeal, mockMealEntryApi, renderDraftScreen } from '@/testing/mealDraftFixtures';
 
 import { ReviewMealScreen } from './ReviewMealScreen';

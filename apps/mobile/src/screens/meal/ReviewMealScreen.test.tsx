@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createDraft } from '@/state/mealDrafts/mealDraft';
-import { getDraft } from '@/state/mealDrafts/mealDraftStore';
-import { useSyncQueueStore } from '@/state/syncQueue/syncQueueStore';
+import { createDraft } from '@/state/meal-drafts/mealDraft';
+import { getDraft } from '@/state/meal-drafts/mealDraftStore';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import { setOnline } from '@/testing';
 import {
   createAiIngredient,

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { postKeys } from '@/api/postCache';
-import { getDraft } from '@/state/mealDrafts/mealDraftStore';
+import { getDraft } from '@/state/meal-drafts/mealDraftStore';
 import { API_URL, createTestUser, mockServer, renderScreen } from '@/testing';
 import { mockError, mockPendingResponse } from '@/testing/peopleFixtures';
 import { createTestPost, mockPostDetail } from '@/testing/postFixtures';

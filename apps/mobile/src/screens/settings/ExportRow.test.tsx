@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { flushSyncQueue, useSyncRunner } from '@/hooks/useSyncRunner';
-import { enqueueOperation } from '@/state/syncQueue/syncQueueStore';
+import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 import { API_URL, mockServer, renderWithProviders, setOnline } from '@/testing';
 import { mockError, mockJson, mockNoContent } from '@/testing/peopleFixtures';
 import { pressControl } from '@/testing/settingsFixtures';

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getSession } from '@/state/sessionStore';
-import { enqueueOperation } from '@/state/syncQueue/syncQueueStore';
+import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 import { createTestUsage, createTestUser, renderScreen } from '@/testing';
 import { mockJson, mockNoContent } from '@/testing/peopleFixtures';
 import { mockPrefsApi, pressControl } from '@/testing/settingsFixtures';

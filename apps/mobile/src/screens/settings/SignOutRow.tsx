@@ -3,7 +3,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSheet } from '@/components/ui/useSheet';
 import { flushSyncQueue } from '@/hooks/useSyncRunner';
-import { useUnsyncedCount } from '@/state/syncQueue/syncQueueStore';
+import { useUnsyncedCount } from '@/state/sync-queue/syncQueueStore';
 
 import { formatUnsyncedCount } from './unsyncedEntries';
 

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { MealImage } from '@/components/meal/MealImage';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { JournalMeal } from '@/state/syncQueue/types';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { radius } from '@/theme';
 import { getMealTitle, hasPhoto } from '@/utils/meals';
 

@@ -2,7 +2,7 @@ import { getErrorMessage } from '@/api/errorMessages';
 import { useReanalyzeMeal } from '@/api/meals';
 import { AnalysisButton } from '@/components/meal/AnalysisButton';
 import { FieldError } from '@/components/ui/FieldError';
-import type { JournalMeal } from '@/state/syncQueue/types';
+import type { JournalMeal } from '@/state/sync-queue/types';
 
 export function UpdateNutritionButton({ meal }: { meal: JournalMeal }) {
   const reanalysis = useReanalyzeMeal(meal.id);

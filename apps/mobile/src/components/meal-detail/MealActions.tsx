@@ -5,7 +5,7 @@ import { useMealPostQuery } from '@/api/posts';
 import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
-import type { JournalMeal } from '@/state/syncQueue/types';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { spacing } from '@/theme';
 
 export function MealActions({ meal }: { meal: JournalMeal }) {
