@@ -2,9 +2,9 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Food, Usage } from '../src/api/generated';
-import { type Account, expect, goOffline, restartApp, test } from './support';
+import { type Account, expect, getButton, goOffline, restartApp, test } from './support';
 import { closeExplanation, openExplanation } from './support/evidence';
-import { getAmountField, getButton, getNameField, startManualEntry } from './support/meals';
+import { getAmountField, getNameField, startManualEntry } from './support/meals';
 
 async function getUsedExplanationCount(account: Account): Promise<number> {
   return (await account.api.get<Usage>('/me/usage')).explanations.usedCount;

@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 import { createGutRecord, createMeal, listGutRecords, listMeals, openLog } from './support/journal';
 
 const NOW = '2026-11-18T15:00:00Z';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function selectCalendarDay(page: Page, dayName: RegExp) {
   await getButton(page, /calendar$/).click();

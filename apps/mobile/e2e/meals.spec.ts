@@ -1,9 +1,8 @@
-import { expect, goOffline, goOnline, pickPhoto, restartApp, test } from './support';
+import { expect, getButton, goOffline, goOnline, pickPhoto, restartApp, test } from './support';
 import { createMeal, listMeals } from './support/journal';
 import {
   findRowNumberByAmount,
   getAmountField,
-  getButton,
   getNameField,
   getUsedAnalysisCount,
   reviewMealPhoto,

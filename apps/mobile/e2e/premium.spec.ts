@@ -1,6 +1,6 @@
-import { expect, pickPhoto, test } from './support';
+import { expect, getButton, pickPhoto, test } from './support';
 import { closeExplanation, openExplanation } from './support/evidence';
-import { getButton, getNameField, startManualEntry } from './support/meals';
+import { getNameField, startManualEntry } from './support/meals';
 import { createAiMeal, openCompose } from './support/posts';
 import { openPaywallFromSettings, purchasePremium, setBillingMode } from './support/premium';
 

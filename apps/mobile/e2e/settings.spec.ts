@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 import { createGutRecord, createMeal, openLog } from './support/journal';
-import { getButton } from './support/meals';
 import {
   deleteAccount,
   downloadExport,

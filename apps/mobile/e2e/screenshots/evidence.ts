@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, goOffline, test } from '../support';
+import { captureScreen, expect, getButton, goOffline, test } from '../support';
 import { closeExplanation, openExplanation } from '../support/evidence';
-import { getButton, startManualEntry } from '../support/meals';
+import { startManualEntry } from '../support/meals';
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());

@@ -1,7 +1,6 @@
-import { captureScreen, expect, goOffline, pickPhoto, test } from '../support';
+import { captureScreen, expect, getButton, goOffline, pickPhoto, test } from '../support';
 import {
   getAmountField,
-  getButton,
   getNameField,
   reviewMealPhoto,
   startManualEntry,

@@ -1,5 +1,4 @@
-import { captureScreen, expect, goOffline, test } from '../support';
-import { getButton } from '../support/meals';
+import { captureScreen, expect, getButton, goOffline, test } from '../support';
 import { openPaywallFromSettings, setBillingMode } from '../support/premium';
 
 test('offer and purchase results', async ({ page, account, openApp }) => {

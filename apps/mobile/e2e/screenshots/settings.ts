@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, goOffline, test } from '../support';
-import { getButton } from '../support/meals';
+import { captureScreen, getButton, goOffline, test } from '../support';
 import { getSwitch, openSettings, saveManualMeal, submitHandle } from '../support/settings';
 
 const SETTINGS_REQUESTS = /\/me\/(usage|notification-prefs)$/;

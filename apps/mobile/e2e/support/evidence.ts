@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getNameField } from './meals';
+import { getButton } from './locators';
+import { getNameField } from './meals';
 
 /** Types `name` into the first row of the Review screen and opens its explanation. */
 export async function openExplanation(page: Page, name: string): Promise<void> {

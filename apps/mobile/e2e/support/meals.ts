@@ -2,11 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Usage } from '../../src/api/generated';
 import type { Account } from './accounts';
+import { getButton } from './locators';
 import { pickPhoto } from './photos';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getNameField(page: Page, rowNumber: number): Locator {
   return page.getByRole('textbox', { name: `Name of ingredient ${rowNumber}`, exact: true });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { BillingMode } from '../../dev/fakeBilling';
-import { getButton } from './meals';
+import { getButton } from './locators';
 
 export async function setBillingMode(page: Page, mode: BillingMode): Promise<void> {
   await page.evaluate((value) => localStorage.setItem('dev-billing-mode', value), mode);

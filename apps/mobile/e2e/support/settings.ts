@@ -4,7 +4,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { AccountExport } from '../../src/api/generated';
 import type { Account } from './accounts';
-import { getButton, startManualEntry } from './meals';
+import { getButton } from './locators';
+import { startManualEntry } from './meals';
 
 export function getSwitch(page: Page, name: string): Locator {
   return page.getByRole('switch', { name });

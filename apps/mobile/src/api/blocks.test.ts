@@ -1,13 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { renderHookWithProviders } from '@/testing';
-import {
-  createTestNotification,
-  createTestProfile,
-  mockList,
-  mockNoContent,
-  mockPendingResponse,
-} from '@/testing/peopleFixtures';
+import { mockList, mockNoContent, mockPendingResponse, renderHookWithProviders } from '@/testing';
+import { createTestNotification, createTestProfile } from '@/testing/peopleFixtures';
 
 import { useBlockUser } from './blocks';
 import { useCommentsQuery } from './comments';

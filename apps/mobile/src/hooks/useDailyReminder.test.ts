@@ -1,14 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 
+import { useRecordSheetStore } from '@/state/recordSheetStore';
 import { endSession } from '@/state/sessionStore';
-import { createFakeServices, renderHookWithProviders } from '@/testing';
-import { mockError } from '@/testing/peopleFixtures';
+import { createFakeServices, mockError, renderHookWithProviders } from '@/testing';
 import { createDeniedPush, mockPrefsApi, PREFS_PATH } from '@/testing/settingsFixtures';
 import { getTimezoneOffset } from '@/utils/dates';
 
 import { useDailyReminder } from './useDailyReminder';
-import { useRecordSheetStore } from './useRecordSheet';
 
 async function renderReminder(push = createFakeServices().push) {
   const view = await renderHookWithProviders(useDailyReminder, { services: { push } });

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 
 import { useNotificationPrefsQuery } from '@/api/notificationPrefs';
 import { useServices } from '@/services';
+import { openRecordSheet } from '@/state/recordSheetStore';
 import { useSessionStore } from '@/state/sessionStore';
 
 import { usePushPermission } from './usePushPermission';
-import { useRecordSheet } from './useRecordSheet';
 
 function logPushError(error: unknown): void {
   console.warn('Failed to update the daily reminder', error);
@@ -14,11 +14,10 @@ function logPushError(error: unknown): void {
 /** Keeps the phone's reminder equal to the account's preferences. Mount it once. */
 export function useDailyReminder(): void {
   const { push } = useServices();
-  const { openRecordSheet } = useRecordSheet();
   const { isGranted, requestPermission } = usePushPermission();
   const { reminder: isEnabled, reminderTime } = useNotificationPrefsQuery().data ?? {};
 
-  useEffect(() => push.onReceive(() => openRecordSheet()), [openRecordSheet, push]);
+  useEffect(() => push.onReceive(() => openRecordSheet()), [push]);
 
   // The reminder may have been turned on from another phone.
   useEffect(() => {

@@ -5,9 +5,8 @@ import { useCommentsQuery } from '@/api/comments';
 import { useUnreadCountQuery } from '@/api/notifications';
 import { useFeedQuery } from '@/api/posts';
 import { getSession } from '@/state/sessionStore';
-import { renderHookWithProviders, setOnline, TEST_TOKEN } from '@/testing';
+import { mockJson, mockList, renderHookWithProviders, setOnline, TEST_TOKEN } from '@/testing';
 import { FakeWebSocket } from '@/testing/FakeWebSocket';
-import { mockJson, mockList } from '@/testing/peopleFixtures';
 
 import { useEventSocket } from './useEventSocket';
 import { usePostEvents } from './usePostEvents';

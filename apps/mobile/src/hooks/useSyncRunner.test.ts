@@ -5,13 +5,13 @@ import { http, HttpResponse } from 'msw';
 import { getSession } from '@/state/sessionStore';
 import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import { API_URL, createTestUser, mockServer, renderHookWithProviders } from '@/testing';
-import { createMeal } from '@/testing/mealFixtures';
+import { createTestMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';
 
 import { flushSyncQueue, useSyncRunner } from './useSyncRunner';
 
 function enqueuePhotoMeal() {
-  const meal = createMeal({ photoKey: null });
+  const meal = createTestMeal({ photoKey: null });
   const save = { meal, localPhoto: 'lunch.jpg', shouldReanalyze: false };
   return enqueueOperation({ type: 'saveMeal', entryId: meal.id, ...save });
 }

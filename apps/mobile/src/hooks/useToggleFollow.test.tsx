@@ -2,15 +2,16 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import { profileKeys } from '@/api/profileCache';
 import { useProfileQuery, useSuggestedUsersQuery } from '@/api/profiles';
-import { createTestUser, renderHookWithProviders } from '@/testing';
 import {
-  createTestProfile,
+  createTestUser,
   mockError,
   mockJson,
   mockList,
   mockNoContent,
   mockPendingResponse,
-} from '@/testing/peopleFixtures';
+  renderHookWithProviders,
+} from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { useToggleFollow } from './useToggleFollow';
 

@@ -1,9 +1,14 @@
-import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { startSession } from '@/state/sessionStore';
-import { createFakeServices, createTestUser, TEST_TOKEN } from '@/testing';
-import { mockPendingResponse } from '@/testing/peopleFixtures';
+import {
+  createFakeServices,
+  createTestUser,
+  mockPendingResponse,
+  pressButton,
+  TEST_TOKEN,
+} from '@/testing';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
@@ -15,7 +20,7 @@ test('a tapped reminder opens the Record sheet above a screen that covers the ta
   const services = createFakeServices();
   await startSession({ token: TEST_TOKEN, user: createTestUser() });
   await renderAsync(<App services={services} />);
-  await userEvent.press(await screen.findByRole('button', { name: 'Notifications' }));
+  await pressButton('Notifications');
   const [handleReminder] = jest.mocked(services.push.onReceive).mock.lastCall!;
 
   await act(async () => handleReminder());

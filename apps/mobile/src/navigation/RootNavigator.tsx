@@ -25,8 +25,8 @@ import { WelcomeScreen } from '@/screens/sign-in/WelcomeScreen';
 import { SourcesScreen } from '@/screens/sources/SourcesScreen';
 import { type Session, useSessionStore } from '@/state/sessionStore';
 
-import { MainTabs } from './MainTabs';
 import { SignedInEffects } from './SignedInEffects';
+import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -58,7 +58,7 @@ export function RootNavigator() {
         )}
         {accountStatus === 'signedIn' && (
           <>
-            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Analyzing" component={AnalyzingScreen} />
             <Stack.Screen name="ReviewMeal" component={ReviewMealScreen} />
             <Stack.Screen name="MealDetail" component={MealDetailScreen} />

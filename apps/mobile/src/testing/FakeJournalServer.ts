@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/errors';
 import type { GutRecord, GutRecordInput, Meal } from '@/api/generated';
 
-import { createGutRecord } from './gutRecordFixtures';
+import { createTestGutRecord } from './gutRecordFixtures';
 
 export function createApiError(status: number, code: string): ApiError {
   return new ApiError({ code, message: code }, status);
@@ -55,7 +55,7 @@ export class FakeJournalServer {
   saveGutRecord(id: string, request: GutRecordInput): GutRecord {
     this.assertNotDeleted(id);
     const mealIds = request.mealIds.filter((mealId) => this.meals.has(mealId));
-    const record = createGutRecord({ ...request, id, mealIds });
+    const record = createTestGutRecord({ ...request, id, mealIds });
     this.gutRecords.set(id, record);
     return record;
   }

@@ -8,8 +8,8 @@ import { startSyncRunner } from '@/state/sync-queue/syncRunner';
 import type { MealSave, Snapshot, SyncOperation, SyncTransport } from '@/state/sync-queue/types';
 
 import { FakeJournalServer } from './FakeJournalServer';
-import { createGutRecord } from './gutRecordFixtures';
-import { createMeal } from './mealFixtures';
+import { createTestGutRecord } from './gutRecordFixtures';
+import { createTestMeal } from './mealFixtures';
 
 type PendingRequest = {
   name: keyof SyncTransport;
@@ -45,7 +45,12 @@ export class SyncQueueHarness {
   }
 
   saveMeal(fields: Partial<Meal>, options: Partial<MealSave> = {}): void {
-    const save = { meal: createMeal(fields), localPhoto: null, shouldReanalyze: false, ...options };
+    const save = {
+      meal: createTestMeal(fields),
+      localPhoto: null,
+      shouldReanalyze: false,
+      ...options,
+    };
     if (save.localPhoto) {
       this.localPhotos.add(save.localPhoto);
     }
@@ -53,7 +58,7 @@ export class SyncQueueHarness {
   }
 
   saveGutRecord(fields: Partial<GutRecord>): void {
-    const { id, localDate, ...request } = createGutRecord(fields);
+    const { id, localDate, ...request } = createTestGutRecord(fields);
     this.enqueue({ type: 'saveGutRecord', entryId: id, request });
   }
 

@@ -1,6 +1,6 @@
 import type { GutRecord } from '@/api/generated';
 
-export function createGutRecord(overrides: Partial<GutRecord> = {}): GutRecord {
+export function createTestGutRecord(overrides: Partial<GutRecord> = {}): GutRecord {
   return {
     id: 'record-1',
     recordedAt: '2027-01-09T09:15:00Z',

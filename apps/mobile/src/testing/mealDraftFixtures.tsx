@@ -9,7 +9,7 @@ import { putDraft, useDraft } from '@/state/meal-drafts/mealDraftStore';
 import { catalogHandlers } from './catalogFixtures';
 import { API_URL } from './environment';
 import { createTestUsage } from './factories';
-import { createMeal } from './mealFixtures';
+import { createTestMeal } from './mealFixtures';
 import { mockServer } from './mockServer';
 import { renderScreen } from './render';
 
@@ -18,20 +18,20 @@ export function createAiIngredient(name: string, confidence = 0.9): MealIngredie
   return { name, amount: 100, unit: 'g', ingredientKey, icon: null, aiSuggested: true, confidence };
 }
 
-export function createAnalysis(overrides: Partial<Analysis> = {}): Analysis {
+export function createTestAnalysis(overrides: Partial<Analysis> = {}): Analysis {
   return {
     analysisId: 'analysis-1',
     dishName: 'Chickpea curry',
     ingredients: [createAiIngredient('Chickpeas'), createAiIngredient('Spinach', 0.4)],
-    nutrition: createMeal().nutrition,
+    nutrition: createTestMeal().nutrition,
     nutritionCoverage: { ingredientCount: 2, coveredCount: 2, fiberCoveredCount: 2 },
     ...overrides,
   };
 }
 
 export function createAiMeal(overrides: Partial<Meal> = {}): Meal {
-  const analysis = createAnalysis();
-  return createMeal({
+  const analysis = createTestAnalysis();
+  return createTestMeal({
     ...analysis,
     photoKey: 'key-1',
     source: 'ai',
@@ -41,7 +41,7 @@ export function createAiMeal(overrides: Partial<Meal> = {}): Meal {
 }
 
 export function createEmptyDraft(overrides: Partial<MealDraft> = {}): MealDraft {
-  return createDraft(createMeal({ dishName: '', ingredients: [], nutrition: null }), overrides);
+  return createDraft(createTestMeal({ dishName: '', ingredients: [], nutrition: null }), overrides);
 }
 
 /** Serves what the meal screens read. The catalog's ranges cover each row that has an amount. */
@@ -56,7 +56,7 @@ export function mockMealEntryApi({ usedCount = 0, frequentMeals = [] as Meal[] }
       const coveredCount = ingredients.filter((row) => row.amount).length;
       return HttpResponse.json({
         ingredients: ingredients.map((row) => ({ ...row, ingredientKey: null, confidence: null })),
-        nutrition: coveredCount > 0 ? createMeal().nutrition : null,
+        nutrition: coveredCount > 0 ? createTestMeal().nutrition : null,
         nutritionCoverage: {
           ingredientCount: ingredients.length,
           coveredCount,

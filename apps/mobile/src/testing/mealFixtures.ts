@@ -1,6 +1,6 @@
 import type { Meal } from '@/api/generated';
 
-export function createMeal(overrides: Partial<Meal> = {}): Meal {
+export function createTestMeal(overrides: Partial<Meal> = {}): Meal {
   return {
     id: 'meal-1',
     dishName: 'Chickpea curry',

@@ -6,7 +6,7 @@ import type { GutRecord, GutRecordInput, Meal } from '@/api/generated';
 import { API_URL } from './environment';
 import { createTestUsage } from './factories';
 import { createApiError, FakeJournalServer } from './FakeJournalServer';
-import { createMeal } from './mealFixtures';
+import { createTestMeal } from './mealFixtures';
 import { mockServer } from './mockServer';
 
 type EntryParams = { id: string };
@@ -56,7 +56,7 @@ export function mockJournalApi(entries: { meals?: Meal[]; gutRecords?: GutRecord
     http.get(`${API_URL}/me/usage`, () => HttpResponse.json(createTestUsage())),
     http.post(`${API_URL}/media`, () => HttpResponse.json({ photoKey: server.uploadPhoto('') })),
     http.put<EntryParams, Meal>(`${API_URL}/meals/:id`, async ({ params, request }) => {
-      const meal = createMeal({ ...(await request.json()), id: params.id });
+      const meal = createTestMeal({ ...(await request.json()), id: params.id });
       return createResponse(() => server.saveMeal(meal));
     }),
     http.post<EntryParams>(`${API_URL}/meals/:id/reanalyze`, ({ params }) =>

@@ -1,9 +1,4 @@
-import { http, HttpResponse } from 'msw';
-
 import type { Notification, Profile } from '@/api/generated';
-
-import { API_URL } from './environment';
-import { mockServer } from './mockServer';
 
 export function createTestProfile(overrides: Partial<Profile> = {}): Profile {
   return {
@@ -34,34 +29,4 @@ export function createTestNotification(overrides: Partial<Notification> = {}): N
     createdAt: '2026-01-05T09:00:00Z',
     ...overrides,
   };
-}
-
-export function mockJson(path: string, body: object): void {
-  mockServer.use(http.get(API_URL + path, () => HttpResponse.json(body)));
-}
-
-export function mockList(path: string, results: object[]): void {
-  mockJson(path, { results, nextCursor: null });
-}
-
-export function mockError(path: string, status: number, code: string): void {
-  mockServer.use(
-    http.all(API_URL + path, () => HttpResponse.json({ code, message: code }, { status })),
-  );
-}
-
-export function mockPendingResponse(path: string): void {
-  mockServer.use(http.all(API_URL + path, () => new Promise<never>(() => {})));
-}
-
-/** Answers every method with 204. The returned array collects the requests. */
-export function mockNoContent(path: string): Request[] {
-  const requests: Request[] = [];
-  mockServer.use(
-    http.all(API_URL + path, ({ request }) => {
-      requests.push(request.clone());
-      return new HttpResponse(null, { status: 204 });
-    }),
-  );
-  return requests;
 }

@@ -2,8 +2,9 @@ import type { Comment, Post, UserSummary } from '@/api/generated';
 
 import { catalogHandlers } from './catalogFixtures';
 import { createTestUsage } from './factories';
+import { mockJson, mockList } from './mockResponses';
 import { mockServer } from './mockServer';
-import { createTestProfile, mockJson, mockList } from './peopleFixtures';
+import { createTestProfile } from './peopleFixtures';
 
 const TEST_AUTHOR: UserSummary = {
   id: 'mina-id',

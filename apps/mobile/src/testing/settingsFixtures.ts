@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import type { NotificationPrefs } from '@/api/generated';
@@ -37,8 +36,4 @@ export function createDeniedPush(): PushService {
     hasPermission: jest.fn(async () => false),
     register: jest.fn(async () => false),
   };
-}
-
-export async function pressControl(role: 'button' | 'link' | 'switch', name: string) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,5 +1,5 @@
 import type { Meal } from '@/api/generated';
-import { createMeal } from '@/testing/mealFixtures';
+import { createTestMeal } from '@/testing/mealFixtures';
 
 import { calculateDayTotals } from './dayTotals';
 
@@ -8,7 +8,7 @@ const NUTRITION = { kcal: RANGE, protein: RANGE, fat: RANGE, carbs: RANGE, fiber
 
 function createCoveredMeal(overrides: Partial<Meal> = {}): Meal {
   const nutritionCoverage = { ingredientCount: 2, coveredCount: 2, fiberCoveredCount: 2 };
-  return createMeal({ nutrition: NUTRITION, nutritionCoverage, ...overrides });
+  return createTestMeal({ nutrition: NUTRITION, nutritionCoverage, ...overrides });
 }
 
 test('fiber ranges are summed without floating-point noise', () => {
@@ -22,13 +22,16 @@ test('fiber ranges are summed without floating-point noise', () => {
 });
 
 test('a plant in two meals counts once', () => {
-  const meals = [createMeal({ plants: ['oat', 'apple'] }), createMeal({ plants: ['apple'] })];
+  const meals = [
+    createTestMeal({ plants: ['oat', 'apple'] }),
+    createTestMeal({ plants: ['apple'] }),
+  ];
 
   expect(calculateDayTotals(meals).plantCount).toBe(2);
 });
 
 test('a meal with only a photo gives unknown totals, not zeros', () => {
-  const meal = createMeal({ nutrition: null, ingredients: [], plants: [] });
+  const meal = createTestMeal({ nutrition: null, ingredients: [], plants: [] });
 
   expect(calculateDayTotals([meal])).toMatchObject({ fiber: null, plantCount: null });
 });

@@ -3,22 +3,16 @@ import { z } from 'zod';
 import type { GutRecord, GutRecordInput } from '@/api/generated';
 
 import type { EntryTime } from './dates';
-import { countCharacters } from './text';
+import { createTextSchema, entryTimeSchema } from './formSchemas';
 
 export const MAX_NOTE_LENGTH = 300;
 
 export const gutRecordSchema = z.object({
-  time: z.object({ instant: z.string(), timezoneOffset: z.number() }),
+  time: entryTimeSchema,
   comfort: z.number().nullable(),
   stoolForm: z.number().nullable(),
   bloating: z.number().nullable(),
-  note: z
-    .string()
-    .trim()
-    .refine(
-      (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
-      `Keep the note to ${MAX_NOTE_LENGTH} characters.`,
-    ),
+  note: createTextSchema(MAX_NOTE_LENGTH),
   mealIds: z.array(z.string()),
 });
 

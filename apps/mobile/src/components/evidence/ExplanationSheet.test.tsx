@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { useState } from 'react';
 
@@ -8,6 +8,7 @@ import {
   createTestUsage,
   createTestUser,
   mockServer,
+  pressButton,
   renderWithProviders,
   setOnline,
 } from '@/testing';
@@ -123,7 +124,7 @@ test('the Premium prompt at the limit opens the Paywall', async () => {
   mockExhaustedQuota();
   const { getCurrentRoute } = await renderWithProviders(<OpenSheet />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Get more with Premium' }));
+  await pressButton('Get more with Premium');
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Paywall'));
 });
@@ -150,7 +151,7 @@ test('a failed request can be retried', async () => {
   mockServer.use(http.post(`${API_URL}/explanations`, () => HttpResponse.error(), { once: true }));
   await renderWithProviders(<OpenSheet />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText(EXPLANATION_TEXT)).toBeOnTheScreen();
 });

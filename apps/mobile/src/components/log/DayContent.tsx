@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/Button';
 import { LoadErrorView } from '@/components/ui/LoadErrorView';
 import { Notice } from '@/components/ui/Notice';
 import { useJournal } from '@/hooks/useJournal';
-import { useRecordSheet } from '@/hooks/useRecordSheet';
+import { openRecordSheet } from '@/state/recordSheetStore';
 
 import { AddGutRecordButton } from './AddGutRecordButton';
 import { DayTimeline } from './DayTimeline';
@@ -11,7 +11,6 @@ import { EmptyDay } from './EmptyDay';
 import { TimelineSkeleton } from './TimelineSkeleton';
 
 export function DayContent({ date, isToday }: { date: string; isToday: boolean }) {
-  const { openRecordSheet } = useRecordSheet();
   const { meals, records, hasServerData, isLoading, refetch } = useJournal({
     startDate: date,
     endDate: date,

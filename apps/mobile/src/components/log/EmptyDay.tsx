@@ -1,6 +1,6 @@
 import { StateView } from '@/components/ui/StateView';
 import { useHasMeals } from '@/hooks/useJournalMeals';
-import { useRecordSheet } from '@/hooks/useRecordSheet';
+import { openRecordSheet } from '@/state/recordSheetStore';
 
 import { AddGutRecordButton } from './AddGutRecordButton';
 import { TimelineSkeleton } from './TimelineSkeleton';
@@ -15,7 +15,6 @@ const TEXTS = {
 };
 
 export function EmptyDay({ date, isToday }: { date: string; isToday: boolean }) {
-  const { openRecordSheet } = useRecordSheet();
   const hasMeals = useHasMeals();
   const dayTexts = isToday ? TEXTS.today : TEXTS.pastDay;
 

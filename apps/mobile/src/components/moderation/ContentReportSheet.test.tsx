@@ -2,8 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { useState } from 'react';
 
-import { mockServer, renderWithProviders } from '@/testing';
-import { createTestProfile, mockError, mockNoContent } from '@/testing/peopleFixtures';
+import { mockError, mockNoContent, mockServer, pressButton, renderWithProviders } from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { ContentReportSheet } from './ContentReportSheet';
 
@@ -47,7 +47,7 @@ test('offers to block the author after the report', async () => {
   mockNoContent('/users/mina-id/block');
   await submitReport();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Block' }));
+  await pressButton('Block');
 
   expect(await screen.findByText('Blocked @mina_cooks')).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ test('offers to block the author after the report', async () => {
 test('requires a reason', async () => {
   await renderWithProviders(<OpenReportSheet />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Send report' }));
+  await pressButton('Send report');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Choose a reason.');
 });

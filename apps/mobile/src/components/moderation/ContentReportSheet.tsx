@@ -15,7 +15,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import { useSheet } from '@/components/ui/useSheet';
-import { countCharacters } from '@/utils/text';
+import { createTextSchema } from '@/utils/formSchemas';
 
 import { ReasonField } from './ReasonField';
 import { TARGET_NAMES } from './reportLabels';
@@ -24,13 +24,7 @@ const MAX_NOTE_LENGTH = 300;
 
 const reportSchema = z.object({
   reason: z.enum(ReportReason, 'Choose a reason.'),
-  note: z
-    .string()
-    .trim()
-    .refine(
-      (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
-      `Use ${MAX_NOTE_LENGTH} characters or fewer.`,
-    ),
+  note: createTextSchema(MAX_NOTE_LENGTH),
 });
 
 interface ContentReportSheetProps {

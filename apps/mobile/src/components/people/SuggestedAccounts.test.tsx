@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { renderWithProviders } from '@/testing';
-import { createTestProfile, mockJson, mockList, mockNoContent } from '@/testing/peopleFixtures';
+import { mockJson, mockList, mockNoContent, pressButton, renderWithProviders } from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { SuggestedAccounts } from './SuggestedAccounts';
 
@@ -38,7 +38,7 @@ test('stays visible after the first follow', async () => {
 test('can be dismissed after the first follow', async () => {
   await followFirstSuggestion();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Done' }));
+  await pressButton('Done');
 
   expect(screen.queryByText('People to follow')).not.toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCharacters } from '@/utils/text';
+import { createTextSchema } from '@/utils/formSchemas';
 
 export const MIN_HANDLE_LENGTH = 3;
 export const MAX_HANDLE_LENGTH = 20;
@@ -9,14 +9,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 50;
 const HANDLE_LENGTH_MESSAGE = `Use ${MIN_HANDLE_LENGTH} to ${MAX_HANDLE_LENGTH} characters.`;
 
 export const profileSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .min(1, 'Enter a display name.')
-    .refine(
-      (name) => countCharacters(name) <= MAX_DISPLAY_NAME_LENGTH,
-      `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`,
-    ),
+  displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1, 'Enter a display name.'),
   handle: z
     .string()
     .trim()

@@ -2,9 +2,9 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { PhotoButton } from '@/components/review/PhotoButton';
-import { useRecordSheetStore } from '@/hooks/useRecordSheet';
 import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
-import { renderWithProviders } from '@/testing';
+import { useRecordSheetStore } from '@/state/recordSheetStore';
+import { pressButton, renderWithProviders } from '@/testing';
 import { createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
 
 import { RecordSheet } from './RecordSheet';
@@ -17,7 +17,7 @@ async function renderWithInterruptedCamera(element: ReactElement) {
   photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
 
   async function takePhotoAndRestart() {
-    await userEvent.press(await screen.findByRole('button', { name: 'Camera' }));
+    await pressButton('Camera');
     await waitFor(() => expect(photoPicker.pickPhoto).toHaveBeenCalled());
     photoPicker.getPendingPhoto.mockResolvedValue({ uri: 'file:///pending.jpg', capturedAt: null });
     await rerenderAsync(<RecordSheet key="restarted" />);

@@ -1,9 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { useRecordSheetStore } from '@/hooks/useRecordSheet';
 import type { AppServices } from '@/services';
 import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
-import { createFakeServices, renderWithProviders, setOnline } from '@/testing';
+import { useRecordSheetStore } from '@/state/recordSheetStore';
+import { createFakeServices, pressButton, renderWithProviders, setOnline } from '@/testing';
 import { createAiMeal, createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
 
 import { RecordSheet } from './RecordSheet';
@@ -25,10 +25,6 @@ async function renderOpenSheet({ date, photoPicker }: SheetOptions = {}) {
     return getDraft((getCurrentRoute()?.params as { mealId: string }).mealId);
   }
   return { findOpenedDraft, services };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => mockMealEntryApi({ usedCount: 2, frequentMeals: [createAiMeal()] }));

@@ -19,12 +19,12 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMealPhotoPicker } from '@/hooks/useMealPhotoPicker';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { type PickedPhoto, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
-import { useRecordSheet, useRecordSheetStore } from '@/hooks/useRecordSheet';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
 import { useToday } from '@/hooks/useToday';
 import type { PhotoSource } from '@/services';
 import { type MealDraft, replacePhoto } from '@/state/meal-drafts/mealDraft';
+import { closeRecordSheet, openRecordSheet, useRecordSheetStore } from '@/state/recordSheetStore';
 import { spacing } from '@/theme';
 import { formatDay } from '@/utils/dateFormat';
 
@@ -48,7 +48,6 @@ export function RecordSheet() {
   const openPaywall = useOpenPaywall();
 
   const { isOpen, date } = useRecordSheetStore();
-  const { openRecordSheet, closeRecordSheet } = useRecordSheet();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const limitSheet = useSheet();
   const [selectedSource, setSelectedSource] = useState<PhotoSource>('camera');

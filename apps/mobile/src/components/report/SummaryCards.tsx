@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReportSummary } from '@/api/generated';
 import { StateView } from '@/components/ui/StateView';
-import { useRecordSheet } from '@/hooks/useRecordSheet';
+import { openRecordSheet } from '@/state/recordSheetStore';
 import { spacing } from '@/theme';
 import type { PeriodUnit } from '@/utils/reportPeriods';
 import { describeChange, describePreviousPeriod } from '@/utils/reports';
@@ -12,7 +12,6 @@ import { FiberCard } from './FiberCard';
 import { PlantVarietyCard } from './PlantVarietyCard';
 
 export function SummaryCards({ summary, unit }: { summary: ReportSummary; unit: PeriodUnit }) {
-  const { openRecordSheet } = useRecordSheet();
   const { mealCount, distinctIngredientCount: ingredientCount, isInProgress } = summary;
   const previousLabel = describePreviousPeriod(unit, isInProgress);
 

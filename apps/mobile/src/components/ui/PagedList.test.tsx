@@ -1,10 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { delay } from 'msw';
 import { Text } from 'react-native';
 
 import { cursorPagination, type Page } from '@/api/pagination';
-import { renderWithProviders, setOnline } from '@/testing';
+import { pressButton, renderWithProviders, setOnline } from '@/testing';
 
 import { PagedList } from './PagedList';
 
@@ -60,7 +60,7 @@ test('a failed first page can be retried', async () => {
   const fetchPage = jest.fn().mockRejectedValueOnce(new Error()).mockResolvedValue(lastPage);
   await renderWithProviders(<DishList fetchPage={fetchPage} />);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Miso soup')).toBeOnTheScreen();
 });

@@ -2,10 +2,17 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { discardOperation, enqueueOperation } from '@/state/sync-queue/syncQueueStore';
-import { API_URL, mockServer, renderScreen, setOnline } from '@/testing';
-import { createMeal } from '@/testing/mealFixtures';
+import {
+  API_URL,
+  mockError,
+  mockJson,
+  mockServer,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
+import { createTestMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';
-import { mockError, mockJson } from '@/testing/peopleFixtures';
 import { createTestPost } from '@/testing/postFixtures';
 
 import { ComposePostScreen } from './ComposePostScreen';
@@ -24,7 +31,7 @@ function mockPublishing(): unknown[] {
   return requestBodies;
 }
 
-async function renderCompose(meal = createMeal()) {
+async function renderCompose(meal = createTestMeal()) {
   mockJournalApi({ meals: [meal] });
   mockJson('/meals/meal-1/post', { postId: null });
   const context = await renderScreen('ComposePost', ComposePostScreen, { params });
@@ -72,7 +79,7 @@ test('the preview shows the caption and the ingredient amounts', async () => {
 });
 
 test('an AI meal shows the remaining AI posts', async () => {
-  await renderCompose(createMeal({ source: 'ai' }));
+  await renderCompose(createTestMeal({ source: 'ai' }));
 
   expect(await screen.findByText('5/5 today')).toBeOnTheScreen();
 });
@@ -110,7 +117,7 @@ test('a caption of 501 characters shows the limit', async () => {
 });
 
 test('Post is disabled until the meal leaves the sync queue', async () => {
-  const meal = createMeal();
+  const meal = createTestMeal();
   await renderCompose(meal);
 
   await act(() =>
@@ -138,11 +145,11 @@ test('Post is disabled offline', async () => {
 });
 
 test('a meal that is already posted leads to its post', async () => {
-  mockJournalApi({ meals: [createMeal()] });
+  mockJournalApi({ meals: [createTestMeal()] });
   mockJson('/meals/meal-1/post', { postId: 'post-1' });
   const { getCurrentRoute } = await renderScreen('ComposePost', ComposePostScreen, { params });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'View post' }));
+  await pressButton('View post');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'PostDetail', params: { postId: 'post-1' } });
 });

@@ -17,7 +17,7 @@ import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { usePostPreferencesStore } from '@/state/postPreferencesStore';
 import type { JournalMeal } from '@/state/sync-queue/types';
 import { spacing } from '@/theme';
-import { countCharacters } from '@/utils/text';
+import { createTextSchema } from '@/utils/formSchemas';
 
 import { AiPostQuota } from './AiPostQuota';
 import { PostPreview } from './PostPreview';
@@ -27,13 +27,7 @@ import { VisibilityField } from './VisibilityField';
 const MAX_CAPTION_LENGTH = 500;
 
 const postSchema = z.object({
-  caption: z
-    .string()
-    .trim()
-    .refine(
-      (caption) => countCharacters(caption) <= MAX_CAPTION_LENGTH,
-      `Use ${MAX_CAPTION_LENGTH} characters or fewer.`,
-    ),
+  caption: createTextSchema(MAX_CAPTION_LENGTH),
   visibility: z.enum(Visibility),
 });
 

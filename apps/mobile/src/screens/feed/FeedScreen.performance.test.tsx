@@ -1,8 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Post } from '@/api/generated';
-import { renderScreen } from '@/testing';
-import { mockNoContent } from '@/testing/peopleFixtures';
+import { mockNoContent, renderScreen } from '@/testing';
 import { createTestPost, mockFeed } from '@/testing/postFixtures';
 
 import { FeedScreen } from './FeedScreen';

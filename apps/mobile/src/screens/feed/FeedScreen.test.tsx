@@ -1,14 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { postKeys } from '@/api/postCache';
-import { renderScreen, setOnline } from '@/testing';
-import {
-  createTestProfile,
-  mockError,
-  mockJson,
-  mockList,
-  mockNoContent,
-} from '@/testing/peopleFixtures';
+import { mockError, mockJson, mockList, mockNoContent, renderScreen, setOnline } from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 import { createTestPost, mockFeed } from '@/testing/postFixtures';
 
 import { FeedScreen } from './FeedScreen';

@@ -17,15 +17,14 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
-import { useRecordSheet } from '@/hooks/useRecordSheet';
 import type { TabScreenProps } from '@/navigation/types';
+import { openRecordSheet } from '@/state/recordSheetStore';
 import { spacing } from '@/theme';
 
 export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
   const feedQuery = useFeedQuery();
   const refreshFeed = useRefreshFeed();
   const postMenu = useMenuTarget<Post>();
-  const { openRecordSheet } = useRecordSheet();
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
 

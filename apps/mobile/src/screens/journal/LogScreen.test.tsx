@@ -1,13 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { Dimensions } from 'react-native';
 
 import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import type { SyncOperation } from '@/state/sync-queue/types';
-import { API_URL, mockServer, renderScreen, setOnline } from '@/testing';
-import { createGutRecord } from '@/testing/gutRecordFixtures';
-import { createMeal } from '@/testing/mealFixtures';
+import { API_URL, mockServer, pressButton, renderScreen, setOnline } from '@/testing';
+import { createTestGutRecord } from '@/testing/gutRecordFixtures';
+import { createTestMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';
 
 import { LogScreen } from './LogScreen';
@@ -17,7 +17,7 @@ jest.mock('expo-localization', () => {
   return { ...localization, useCalendars: () => [{ firstWeekday: localization.Weekday.MONDAY }] };
 });
 
-const LUNCH = createMeal({
+const LUNCH = createTestMeal({
   dishName: 'Lentil soup',
   eatenAt: '2027-01-09T12:00:00Z',
   localDate: '2027-01-09',
@@ -32,10 +32,6 @@ const SAVE_LUNCH: SyncOperation = {
 
 function renderLog(date?: string) {
   return renderScreen('Log', LogScreen, { params: { date } });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function getSelectedDay() {
@@ -66,8 +62,8 @@ describe('a day', () => {
 
   test('lists meals and gut records in time order', async () => {
     const gutRecords = [
-      createGutRecord({ id: 'afternoon', comfort: 2, recordedAt: '2027-01-09T14:00:00Z' }),
-      createGutRecord({ id: 'morning', comfort: 5, recordedAt: '2027-01-09T08:00:00Z' }),
+      createTestGutRecord({ id: 'afternoon', comfort: 2, recordedAt: '2027-01-09T14:00:00Z' }),
+      createTestGutRecord({ id: 'morning', comfort: 5, recordedAt: '2027-01-09T08:00:00Z' }),
     ];
     mockJournalApi({ meals: [LUNCH], gutRecords });
 

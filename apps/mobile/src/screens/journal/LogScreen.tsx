@@ -6,7 +6,7 @@ import { DayContent } from '@/components/log/DayContent';
 import { LogHeader } from '@/components/log/LogHeader';
 import { MonthCalendar } from '@/components/log/MonthCalendar';
 import { RejectedEntryLink } from '@/components/log/RejectedEntryLink';
-import { WeekStrip } from '@/components/log/WeekStrip';
+import { WeekPager } from '@/components/log/WeekPager';
 import { Screen } from '@/components/ui/Screen';
 import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useJournal } from '@/hooks/useJournal';
@@ -17,7 +17,7 @@ import { DAYS_PER_WEEK, getEarlierDate, getMonthRange } from '@/utils/calendar';
 import { addDays } from '@/utils/dates';
 
 /** Covers the selected week and both of its neighbors, which a swipe reveals. */
-function getWeekStripRange(selectedDate: string) {
+function getWeekPagerRange(selectedDate: string) {
   return {
     startDate: addDays(selectedDate, -2 * DAYS_PER_WEEK),
     endDate: addDays(selectedDate, 2 * DAYS_PER_WEEK),
@@ -40,7 +40,7 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
   }, [dateParam, navigation, today]);
 
   const { meals, records, refetch } = useJournal(
-    isCalendarOpen ? getMonthRange(selectedDate) : getWeekStripRange(selectedDate),
+    isCalendarOpen ? getMonthRange(selectedDate) : getWeekPagerRange(selectedDate),
   );
 
   function selectDate(date: string) {
@@ -79,7 +79,7 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
             onToggleCalendar={toggleCalendar}
             onSelectToday={() => selectDate(today)}
           />
-          {!isCalendarOpen && <WeekStrip {...calendarProps} />}
+          {!isCalendarOpen && <WeekPager {...calendarProps} />}
         </View>
       }
       padded={false}

@@ -1,11 +1,18 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse, type JsonBodyType } from 'msw';
 
 import type { Meal } from '@/api/generated';
 import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
-import { API_URL, createTestUsage, mockServer, renderScreen, setOnline } from '@/testing';
+import {
+  API_URL,
+  createTestUsage,
+  mockServer,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
 import { catalogHandlers } from '@/testing/catalogFixtures';
-import { createMeal } from '@/testing/mealFixtures';
+import { createTestMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';
 
 import { MealDetailScreen } from './MealDetailScreen';
@@ -26,15 +33,11 @@ function renderMeal(
   fields: Partial<Meal> = {},
   { postId = null as string | null, usedCount = 0 } = {},
 ) {
-  mockJournalApi({ meals: [createMeal({ id: MEAL_ID, ...fields })] });
+  mockJournalApi({ meals: [createTestMeal({ id: MEAL_ID, ...fields })] });
   mockServer.use(...catalogHandlers);
   mockGet('/meals/:id/post', { postId });
   mockGet('/me/usage', createTestUsage({ analyses: { usedCount, dailyLimit: 5 } }));
   return renderScreen('MealDetail', MealDetailScreen, { params: { mealId: MEAL_ID } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test.each([

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { renderScreen } from '@/testing';
-import { pressControl } from '@/testing/settingsFixtures';
+import { pressControl, renderScreen } from '@/testing';
 import { SUPPORT_EMAIL } from '@/utils/appConfig';
 import { MEDICAL_DISCLAIMER } from '@/utils/disclaimer';
 

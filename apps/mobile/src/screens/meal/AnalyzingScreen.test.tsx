@@ -2,8 +2,12 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { getDraft } from '@/state/meal-drafts/mealDraftStore';
-import { API_URL, mockServer } from '@/testing';
-import { createAnalysis, createEmptyDraft, renderDraftScreen } from '@/testing/mealDraftFixtures';
+import { API_URL, mockServer, pressButton } from '@/testing';
+import {
+  createTestAnalysis,
+  createEmptyDraft,
+  renderDraftScreen,
+} from '@/testing/mealDraftFixtures';
 
 import { AnalyzingScreen } from './AnalyzingScreen';
 
@@ -21,7 +25,7 @@ function deferNextAnalysis(): () => void {
   let completeAnalysis = () => {};
   handleAnalysis.mockReturnValueOnce(
     new Promise((resolve) => {
-      completeAnalysis = () => resolve(HttpResponse.json(createAnalysis()));
+      completeAnalysis = () => resolve(HttpResponse.json(createTestAnalysis()));
     }),
   );
   return completeAnalysis;
@@ -29,7 +33,7 @@ function deferNextAnalysis(): () => void {
 
 beforeEach(() => {
   handleUpload.mockReset().mockImplementation(() => HttpResponse.json({ photoKey: 'key-1' }));
-  handleAnalysis.mockReset().mockImplementation(() => HttpResponse.json(createAnalysis()));
+  handleAnalysis.mockReset().mockImplementation(() => HttpResponse.json(createTestAnalysis()));
   mockServer.use(
     http.post(`${API_URL}/media`, handleUpload),
     http.post(`${API_URL}/meals/analyze`, handleAnalysis),
@@ -66,7 +70,7 @@ test.each([
   failNextAnalysis(code);
   const { getCurrentRoute } = await renderDraftScreen(AnalyzingScreen, draft);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('ReviewMeal'));
   expect(handleUpload).toHaveBeenCalledTimes(expectedCount);
@@ -93,7 +97,7 @@ test.each(['Close', 'Manual entry'])(
 
     completeAnalysis();
 
-    await waitFor(() => expect(getDraft(mealId)?.analysis).toEqual(createAnalysis()));
+    await waitFor(() => expect(getDraft(mealId)?.analysis).toEqual(createTestAnalysis()));
     expect(getDraft(mealId)).toMatchObject({ values: draft.values, hasUnsavedChanges: true });
   },
 );

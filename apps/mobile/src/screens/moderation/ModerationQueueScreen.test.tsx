@@ -1,14 +1,15 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { ContentReport } from '@/api/generated';
-import { renderScreen, setOnline } from '@/testing';
 import {
-  createTestProfile,
   mockError,
   mockList,
   mockNoContent,
   mockPendingResponse,
-} from '@/testing/peopleFixtures';
+  renderScreen,
+  setOnline,
+} from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { ModerationQueueScreen } from './ModerationQueueScreen';
 

@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Notification } from '@/api/generated';
-import { useRecordSheetStore } from '@/hooks/useRecordSheet';
-import { renderScreen } from '@/testing';
-import { createTestNotification, mockList, mockNoContent } from '@/testing/peopleFixtures';
+import { useRecordSheetStore } from '@/state/recordSheetStore';
+import { mockList, mockNoContent, pressButton, renderScreen } from '@/testing';
+import { createTestNotification } from '@/testing/peopleFixtures';
 
 import { NotificationsScreen } from './NotificationsScreen';
 
@@ -27,7 +27,7 @@ test.each([
 test("a follow notification opens the follower's profile", async () => {
   const { getCurrentRoute } = await renderInbox({ type: 'follow', refId: 'mina-id' });
 
-  await userEvent.press(await screen.findByRole('button', { name: /started following you/ }));
+  await pressButton(/started following you/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: 'mina-id' } });
 });
@@ -35,7 +35,7 @@ test("a follow notification opens the follower's profile", async () => {
 test('a reminder opens the Record sheet for its date', async () => {
   await renderInbox({ type: 'reminder', actor: null, refId: '2026-01-05' });
 
-  await userEvent.press(await screen.findByRole('button', { name: /Time to record a meal/ }));
+  await pressButton(/Time to record a meal/);
 
   expect(useRecordSheetStore.getState()).toMatchObject({ isOpen: true, date: '2026-01-05' });
 });
@@ -66,7 +66,7 @@ test('keeps a notification highlighted after the server reports it as read', asy
 test('offers Search when the inbox is empty', async () => {
   const { getCurrentRoute } = await renderInbox();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Find people' }));
+  await pressButton('Find people');
 
   expect(getCurrentRoute()?.name).toBe('Search');
 });

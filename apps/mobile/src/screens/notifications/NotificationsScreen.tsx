@@ -11,8 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StateView } from '@/components/ui/StateView';
-import { useRecordSheet } from '@/hooks/useRecordSheet';
 import type { RootStackScreenProps } from '@/navigation/types';
+import { openRecordSheet } from '@/state/recordSheetStore';
 import { spacing } from '@/theme';
 
 import { NotificationRow } from './NotificationRow';
@@ -20,7 +20,6 @@ import { useMarkReadOnView, useNewNotificationIds } from './readState';
 
 export function NotificationsScreen({ navigation }: RootStackScreenProps<'Notifications'>) {
   const query = useInboxQuery();
-  const { openRecordSheet } = useRecordSheet();
   const notifications = query.data ? flattenPages(query.data) : [];
   const newIds = useNewNotificationIds(notifications);
   useMarkReadOnView(notifications);

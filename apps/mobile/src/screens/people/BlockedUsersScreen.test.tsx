@@ -1,13 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { renderScreen } from '@/testing';
-import {
-  createTestProfile,
-  mockError,
-  mockList,
-  mockNoContent,
-  mockPendingResponse,
-} from '@/testing/peopleFixtures';
+import { mockError, mockList, mockNoContent, mockPendingResponse, renderScreen } from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 

@@ -2,8 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { getSession } from '@/state/sessionStore';
-import { API_URL, createTestUser, mockServer, renderScreen } from '@/testing';
-import { mockError } from '@/testing/peopleFixtures';
+import { API_URL, createTestUser, mockError, mockServer, renderScreen } from '@/testing';
 
 import { EditProfileScreen } from './EditProfileScreen';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { UserPostList } from '@/api/postCache';
 import { StateView } from '@/components/ui/StateView';
-import { useRecordSheet } from '@/hooks/useRecordSheet';
+import { openRecordSheet } from '@/state/recordSheetStore';
 
 const TITLES: Record<UserPostList, string> = {
   posts: 'No posts yet',
@@ -24,7 +24,6 @@ const OTHER_USER_MESSAGES: Record<UserPostList, string> = {
 
 export function OwnEmptyList({ list }: { list: UserPostList }) {
   const navigation = useNavigation();
-  const { openRecordSheet } = useRecordSheet();
   const action =
     list === 'posts'
       ? { label: 'Record a meal', onPress: () => openRecordSheet() }

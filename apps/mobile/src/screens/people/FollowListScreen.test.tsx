@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createTestUser, renderScreen } from '@/testing';
-import { createTestProfile, mockJson, mockList } from '@/testing/peopleFixtures';
+import { createTestUser, mockJson, mockList, renderScreen } from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { FollowListScreen } from './FollowListScreen';
 

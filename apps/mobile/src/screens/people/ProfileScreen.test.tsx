@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { createTestUser, renderScreen } from '@/testing';
-import { createTestProfile, mockError, mockJson, mockList } from '@/testing/peopleFixtures';
+import { createTestUser, mockError, mockJson, mockList, renderScreen } from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { ProfileScreen } from './ProfileScreen';
 

@@ -1,14 +1,17 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { profileKeys } from '@/api/profileCache';
-import { createTestUser, renderScreen, setOnline } from '@/testing';
 import {
-  createTestProfile,
+  createTestUser,
   mockError,
   mockJson,
   mockList,
   mockNoContent,
-} from '@/testing/peopleFixtures';
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { UserProfileScreen } from './UserProfileScreen';
 
@@ -17,9 +20,9 @@ function renderProfile(userId = 'mina-id') {
 }
 
 async function confirmBlock() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Profile options' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Block @mina_cooks' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Block' }));
+  await pressButton('Profile options');
+  await pressButton('Block @mina_cooks');
+  await pressButton('Block');
 }
 
 beforeEach(() => {

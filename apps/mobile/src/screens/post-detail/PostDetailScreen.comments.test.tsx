@@ -2,8 +2,16 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import type { Comment, CommentInput } from '@/api/generated';
-import { API_URL, createTestUser, mockServer, renderScreen, setOnline } from '@/testing';
-import { mockError, mockPendingResponse } from '@/testing/peopleFixtures';
+import {
+  API_URL,
+  createTestUser,
+  mockError,
+  mockPendingResponse,
+  mockServer,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
 import { createTestComment, createTestPost, mockPostDetail } from '@/testing/postFixtures';
 
 import { PostDetailScreen } from './PostDetailScreen';
@@ -99,9 +107,9 @@ test('leaving with an unsent comment asks first', async () => {
 
 describe("the user's own comment", () => {
   async function deleteComment() {
-    await userEvent.press(await screen.findByRole('button', { name: /Options for Sam/ }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Delete comment' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+    await pressButton(/Options for Sam/);
+    await pressButton('Delete comment');
+    await pressButton('Delete');
   }
 
   beforeEach(async () => {

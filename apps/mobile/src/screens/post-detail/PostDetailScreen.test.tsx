@@ -1,10 +1,17 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { postKeys } from '@/api/postCache';
 import { getDraft } from '@/state/meal-drafts/mealDraftStore';
-import { API_URL, createTestUser, mockServer, renderScreen } from '@/testing';
-import { mockError, mockPendingResponse } from '@/testing/peopleFixtures';
+import {
+  API_URL,
+  createTestUser,
+  mockError,
+  mockPendingResponse,
+  mockServer,
+  pressButton,
+  renderScreen,
+} from '@/testing';
 import { createTestPost, mockPostDetail } from '@/testing/postFixtures';
 
 import { PostDetailScreen } from './PostDetailScreen';
@@ -16,10 +23,6 @@ async function renderPost(post = createTestPost()) {
   const context = await renderScreen('PostDetail', PostDetailScreen, { params });
   await screen.findByText(/No comments yet/);
   return context;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a post opens from its cached card before the server responds', async () => {

@@ -3,7 +3,14 @@ import { http, HttpResponse } from 'msw';
 
 import { reportKeys } from '@/api/reports';
 import { updateSession } from '@/state/sessionStore';
-import { API_URL, createTestUser, mockServer, renderScreen, setOnline } from '@/testing';
+import {
+  API_URL,
+  createTestUser,
+  mockServer,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
 import { createReportSummary, mockReportApi } from '@/testing/reportFixtures';
 
 import { ReportsScreen } from './ReportsScreen';
@@ -23,10 +30,6 @@ async function renderReports(user = FREE_USER) {
   const view = await renderScreen('Reports', ReportsScreen, { user });
   await waitFor(() => expect(screen.queryAllByLabelText(/^Loading/).length).toBe(0));
   return view;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function selectNextDay(chartName: RegExp) {

@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { API_URL, mockServer, renderScreen, setOnline } from '@/testing';
-import { createTestProfile, mockList } from '@/testing/peopleFixtures';
+import { API_URL, mockList, mockServer, renderScreen, setOnline } from '@/testing';
+import { createTestProfile } from '@/testing/peopleFixtures';
 
 import { SearchScreen } from './SearchScreen';
 

@@ -5,9 +5,16 @@ import { Linking, Platform } from 'react-native';
 
 import { createAccountStorage } from '@/state/accountStorage';
 import { expireSession, getSession } from '@/state/sessionStore';
-import { API_URL, createTestUser, mockServer, renderScreen, TEST_TOKEN } from '@/testing';
-import { mockError, mockNoContent } from '@/testing/peopleFixtures';
-import { pressControl } from '@/testing/settingsFixtures';
+import {
+  API_URL,
+  createTestUser,
+  mockError,
+  mockNoContent,
+  mockServer,
+  pressControl,
+  renderScreen,
+  TEST_TOKEN,
+} from '@/testing';
 
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 

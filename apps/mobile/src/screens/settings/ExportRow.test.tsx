@@ -3,9 +3,16 @@ import { http, HttpResponse } from 'msw';
 
 import { flushSyncQueue, useSyncRunner } from '@/hooks/useSyncRunner';
 import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
-import { API_URL, mockServer, renderWithProviders, setOnline } from '@/testing';
-import { mockError, mockJson, mockNoContent } from '@/testing/peopleFixtures';
-import { pressControl } from '@/testing/settingsFixtures';
+import {
+  API_URL,
+  mockError,
+  mockJson,
+  mockNoContent,
+  mockServer,
+  pressControl,
+  renderWithProviders,
+  setOnline,
+} from '@/testing';
 
 import { ExportRow } from './ExportRow';
 

@@ -3,14 +3,15 @@ import { http, HttpResponse } from 'msw';
 
 import { Button } from '@/components/ui/Button';
 import type { DateTimePickerProps } from '@/services';
-import { API_URL, mockServer, renderWithProviders, setOnline } from '@/testing';
-import { mockError } from '@/testing/peopleFixtures';
 import {
-  createDeniedPush,
-  mockPrefsApi,
-  PREFS_PATH,
+  API_URL,
+  mockError,
+  mockServer,
   pressControl,
-} from '@/testing/settingsFixtures';
+  renderWithProviders,
+  setOnline,
+} from '@/testing';
+import { createDeniedPush, mockPrefsApi, PREFS_PATH } from '@/testing/settingsFixtures';
 
 import { NotificationSettings } from './NotificationSettings';
 

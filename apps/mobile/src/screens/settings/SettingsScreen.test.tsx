@@ -2,9 +2,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getSession } from '@/state/sessionStore';
 import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
-import { createTestUsage, createTestUser, renderScreen } from '@/testing';
-import { mockJson, mockNoContent } from '@/testing/peopleFixtures';
-import { mockPrefsApi, pressControl } from '@/testing/settingsFixtures';
+import {
+  createTestUsage,
+  createTestUser,
+  mockJson,
+  mockNoContent,
+  pressControl,
+  renderScreen,
+} from '@/testing';
+import { mockPrefsApi } from '@/testing/settingsFixtures';
 
 import { SettingsScreen } from './SettingsScreen';
 

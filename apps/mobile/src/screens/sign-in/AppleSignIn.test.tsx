@@ -6,8 +6,7 @@ import type { AppleSignInInput } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import type { AppleSignInService } from '@/services';
 import { getSession } from '@/state/sessionStore';
-import { createTestUser, mockServer, renderScreen } from '@/testing';
-import { mockError } from '@/testing/peopleFixtures';
+import { createTestUser, mockError, mockServer, renderScreen } from '@/testing';
 
 import { WelcomeScreen } from './WelcomeScreen';
 

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { getSession } from '@/state/sessionStore';
-import { createTestUser, mockServer, renderScreen, TEST_TOKEN } from '@/testing';
+import { createTestUser, mockServer, pressButton, renderScreen, TEST_TOKEN } from '@/testing';
 
 import { CodeEntryScreen } from './CodeEntryScreen';
 
@@ -90,7 +90,7 @@ test('an expired code can be replaced before the countdown ends', async () => {
   await renderCodeEntry();
   await pasteCode(VALID_CODE);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Resend code' }));
+  await pressButton('Resend code');
 
   expect(await screen.findByText('New code sent')).toBeOnTheScreen();
 });

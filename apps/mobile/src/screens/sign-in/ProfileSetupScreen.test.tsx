@@ -3,7 +3,7 @@ import { http, HttpResponse } from 'msw';
 
 import type { CurrentUser } from '@/api/generated';
 import { getSession } from '@/state/sessionStore';
-import { createTestUser, mockServer, renderScreen } from '@/testing';
+import { createTestUser, mockServer, pressButton, renderScreen } from '@/testing';
 
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 
@@ -15,10 +15,6 @@ const newUser = createTestUser({
 });
 
 const handleUpload = jest.fn(() => HttpResponse.json({ photoKey: 'avatar-key' }));
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderFilledForm({ handle = 'sam_eats', acceptDisclaimer = true } = {}) {
   const view = await renderScreen('ProfileSetup', ProfileSetupScreen, { user: newUser });

@@ -3,10 +3,10 @@ import dayjs from 'dayjs';
 import {
   createAiIngredient,
   createAiMeal,
-  createAnalysis,
+  createTestAnalysis,
   createEmptyDraft,
 } from '@/testing/mealDraftFixtures';
-import { createMeal } from '@/testing/mealFixtures';
+import { createTestMeal } from '@/testing/mealFixtures';
 import { toLocalDate } from '@/utils/dates';
 
 import { applyAnalysis, createDraft, getNewMealTime } from './mealDraft';
@@ -39,7 +39,7 @@ describe('getNewMealTime', () => {
 
 describe('applyAnalysis', () => {
   test('fills an empty draft', () => {
-    const { values } = applyAnalysis(createEmptyDraft(), createAnalysis());
+    const { values } = applyAnalysis(createEmptyDraft(), createTestAnalysis());
 
     expect(values).toMatchObject({
       dishName: 'Chickpea curry',
@@ -48,9 +48,9 @@ describe('applyAnalysis', () => {
   });
 
   test('keeps the name and the rows that the user entered', () => {
-    const draft = createDraft(createMeal({ dishName: 'Picnic' }));
+    const draft = createDraft(createTestMeal({ dishName: 'Picnic' }));
 
-    const { values } = applyAnalysis(draft, createAnalysis());
+    const { values } = applyAnalysis(draft, createTestAnalysis());
 
     expect(values).toMatchObject({
       dishName: 'Picnic',
@@ -59,7 +59,7 @@ describe('applyAnalysis', () => {
   });
 
   test('replaces the estimate of an earlier photo', () => {
-    const analysis = createAnalysis({
+    const analysis = createTestAnalysis({
       dishName: 'Soup',
       ingredients: [createAiIngredient('Leek')],
     });

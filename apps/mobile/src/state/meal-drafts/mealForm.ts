@@ -2,20 +2,14 @@ import { z } from 'zod';
 
 import { type Meal, MealType, Unit } from '@/api/generated';
 import { parseAmountInput } from '@/utils/amountInput';
+import { createTextSchema, entryTimeSchema } from '@/utils/formSchemas';
 import type { IngredientRow } from '@/utils/ingredientRows';
-import { countCharacters } from '@/utils/text';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_INGREDIENT_COUNT = 50;
 const MAX_AMOUNT = 10_000;
 
-const nameSchema = z
-  .string()
-  .trim()
-  .refine(
-    (name) => countCharacters(name) <= MAX_NAME_LENGTH,
-    `Use up to ${MAX_NAME_LENGTH} characters.`,
-  );
+const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 
 const amountSchema = z
   .string()
@@ -46,7 +40,7 @@ const rowSchema = z
 const mealSchema = z.object({
   dishName: nameSchema,
   mealType: z.enum(MealType),
-  time: z.object({ instant: z.string(), timezoneOffset: z.number() }),
+  time: entryTimeSchema,
   ingredients: z.array(rowSchema),
 });
 

@@ -111,14 +111,14 @@ interface StepInput {
 }
 
 const STEPS = {
-  createMeal: (simulation, { value }) => simulation.saveMeal(value, value),
+  createTestMeal: (simulation, { value }) => simulation.saveMeal(value, value),
   createPhotoMeal: (simulation, { value }) => simulation.saveMeal(value, value, `${value}.jpg`),
   editMeal: (simulation, { mealId, value }) => simulation.saveMeal(mealId, value),
   changePhoto: (simulation, { mealId, value }) =>
     simulation.saveMeal(mealId, value, `${value}.jpg`),
   saveInvalidMeal: (simulation, { mealId }) => simulation.saveMeal(mealId, TOO_LONG_DISH_NAME),
   deleteMeal: (simulation, { mealId }) => simulation.deleteMeal(mealId),
-  createGutRecord: (simulation, { value }) => simulation.saveGutRecord(value, value),
+  createTestGutRecord: (simulation, { value }) => simulation.saveGutRecord(value, value),
   editGutRecord: (simulation, { recordId, value }) => simulation.saveGutRecord(recordId, value),
   deleteGutRecord: (simulation, { recordId }) => simulation.deleteGutRecord(recordId),
   deliverOldestRequest: ({ harness }) => harness.deliverRequest(0),

@@ -16,7 +16,7 @@ const EARLIER_PAGE_COUNT = 26;
 const PAGE_ALIGNMENT_TOLERANCE = 0.01;
 
 /** Page 0 is the current week. Swiping to a page selects the same weekday in it. */
-export function WeekStrip(calendar: CalendarProps) {
+export function WeekPager(calendar: CalendarProps) {
   const { selectedDate, today, firstWeekday, onChangePage } = calendar;
   const { width } = useWindowDimensions();
   const listRef = useRef<FlatList<string>>(null);

@@ -1,4 +1,4 @@
-import { createAccountStore } from '@/state/accountStore';
+import { createAccountStore } from './accountStore';
 
 interface RecordSheetState {
   isOpen: boolean;
@@ -12,15 +12,10 @@ export const useRecordSheetStore = createAccountStore<RecordSheetState>(
   { name: 'record-sheet', version: 1, partialize: () => ({}) },
 );
 
-const actions = {
-  openRecordSheet(date?: string): void {
-    useRecordSheetStore.setState({ isOpen: true, date });
-  },
-  closeRecordSheet(): void {
-    useRecordSheetStore.setState({ isOpen: false });
-  },
-};
+export function openRecordSheet(date?: string): void {
+  useRecordSheetStore.setState({ isOpen: true, date });
+}
 
-export function useRecordSheet() {
-  return actions;
+export function closeRecordSheet(): void {
+  useRecordSheetStore.setState({ isOpen: false });
 }

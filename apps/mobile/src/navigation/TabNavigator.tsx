@@ -1,10 +1,10 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { useRecordSheet } from '@/hooks/useRecordSheet';
 import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { LogScreen } from '@/screens/journal/LogScreen';
 import { ProfileScreen } from '@/screens/people/ProfileScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
+import { openRecordSheet } from '@/state/recordSheetStore';
 
 import { usePostLinkNavigation } from './postLinks';
 import { TabBar } from './TabBar';
@@ -19,9 +19,7 @@ function getSelectedDate({ routes, index }: BottomTabBarProps['state']): string 
   return params?.date;
 }
 
-export function MainTabs() {
-  const { openRecordSheet } = useRecordSheet();
-
+export function TabNavigator() {
   usePostLinkNavigation();
 
   return (
