@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useMealPostQuery, usePublishPost } from '@/api/posts';
+import { PostForm } from '@/components/compose-post/PostForm';
 import { PostSkeleton } from '@/components/post/PostSkeleton';
 import { LoadErrorView } from '@/components/ui/LoadErrorView';
 import { Screen } from '@/components/ui/Screen';
@@ -8,8 +9,6 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
 import { useJournalMeal } from '@/hooks/useJournalMeals';
 import type { RootStackScreenProps } from '@/navigation/types';
-
-import { PostForm } from './PostForm';
 
 export function ComposePostScreen({ route, navigation }: RootStackScreenProps<'ComposePost'>) {
   const { meal, isPending, isMissing, refetch } = useJournalMeal(route.params.mealId);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LEGAL_DOCUMENTS } from '@/components/legal/legalDocuments';
 import { SupportRow } from '@/components/legal/SupportRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -9,8 +10,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
-
-import { LEGAL_DOCUMENTS } from './legalDocuments';
 
 export function LegalDocumentScreen({ route }: RootStackScreenProps<'LegalDocument'>) {
   const { title, icon, tone, summary, sections } = LEGAL_DOCUMENTS[route.params.document];

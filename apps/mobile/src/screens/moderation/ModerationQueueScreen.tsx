@@ -4,6 +4,7 @@ import { type ModerationAction, useCloseReport, useOpenReportsQuery } from '@/ap
 import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import type { ContentReport } from '@/api/generated';
+import { ContentReportCard, ContentReportCardSkeleton } from '@/components/moderation/ContentReportCard';
 import { TARGET_NAMES } from '@/components/moderation/reportLabels';
 import { type TargetMenuProps, useMenuTarget } from '@/components/post/useMenuTarget';
 import { AppText } from '@/components/ui/AppText';
@@ -14,8 +15,6 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { spacing } from '@/theme';
-
-import { ContentReportCard, ContentReportCardSkeleton } from './ContentReportCard';
 
 export function ModerationQueueScreen() {
   const query = useOpenReportsQuery();

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { Notification } from '@/api/generated';
 import { useInboxQuery } from '@/api/notifications';
 import { flattenPages } from '@/api/pagination';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { useMarkReadOnView, useNewNotificationIds } from '@/components/notifications/readState';
 import { UserRowsSkeleton } from '@/components/people/UserRow';
 import { Badge } from '@/components/ui/Badge';
 import { PagedList } from '@/components/ui/PagedList';
@@ -14,9 +16,6 @@ import { StateView } from '@/components/ui/StateView';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { openRecordSheet } from '@/state/recordSheetStore';
 import { spacing } from '@/theme';
-
-import { NotificationRow } from './NotificationRow';
-import { useMarkReadOnView, useNewNotificationIds } from './readState';
 
 export function NotificationsScreen({ navigation }: RootStackScreenProps<'Notifications'>) {
   const query = useInboxQuery();

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
 import { useBillingMutation } from '@/api/billing';
+import { PaywallLayout } from '@/components/paywall/PaywallLayout';
+import { PurchasePanel } from '@/components/paywall/PurchasePanel';
+import { SubscriptionPanel } from '@/components/paywall/SubscriptionPanel';
+import { SuccessPanel } from '@/components/paywall/SuccessPanel';
 import { useIsPremium } from '@/hooks/useIsPremium';
-
-import { PaywallLayout } from './PaywallLayout';
-import { PurchasePanel } from './PurchasePanel';
-import { SubscriptionPanel } from './SubscriptionPanel';
-import { SuccessPanel } from './SuccessPanel';
 
 export function PaywallScreen() {
   const isPremium = useIsPremium();

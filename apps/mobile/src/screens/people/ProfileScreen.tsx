@@ -1,4 +1,4 @@
-import { OwnProfile } from './OwnProfile';
+import { OwnProfile } from '@/components/people/OwnProfile';
 
 export function ProfileScreen() {
   return <OwnProfile headerVariant="large" />;

@@ -4,6 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '@/api/account';
 import { useProfileQuery } from '@/api/profiles';
 import { FollowButton } from '@/components/people/FollowButton';
+import { OwnProfile } from '@/components/people/OwnProfile';
+import { ProfileCounts } from '@/components/people/ProfileCounts';
+import { ProfileIdentity, ProfileIdentitySkeleton } from '@/components/people/ProfileIdentity';
+import { ProfileMenu } from '@/components/people/ProfileMenu';
+import { ProfilePosts } from '@/components/people/ProfilePosts';
 import { PostGridSkeleton } from '@/components/post/PostGrid';
 import { Badge } from '@/components/ui/Badge';
 import { LoadErrorView } from '@/components/ui/LoadErrorView';
@@ -13,12 +18,6 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { StateView } from '@/components/ui/StateView';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
-
-import { OwnProfile } from './OwnProfile';
-import { ProfileCounts } from './ProfileCounts';
-import { ProfileIdentity, ProfileIdentitySkeleton } from './ProfileIdentity';
-import { ProfileMenu } from './ProfileMenu';
-import { ProfilePosts } from './ProfilePosts';
 
 export function UserProfileScreen({ route }: RootStackScreenProps<'UserProfile'>) {
   const { userId } = route.params;

@@ -2,13 +2,12 @@ import { View } from 'react-native';
 
 import { usePostQuery } from '@/api/posts';
 import { AuthorSkeleton, PostSkeleton } from '@/components/post/PostSkeleton';
+import { PostThread } from '@/components/post-detail/PostThread';
 import { LoadErrorView } from '@/components/ui/LoadErrorView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
 import type { RootStackScreenProps } from '@/navigation/types';
-
-import { PostThread } from './PostThread';
 
 export function PostDetailScreen({ route, navigation }: RootStackScreenProps<'PostDetail'>) {
   const {

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ExampleSearches } from '@/components/search/ExampleSearches';
+import { PeopleResults } from '@/components/search/PeopleResults';
+import { PostResults } from '@/components/search/PostResults';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -10,10 +13,6 @@ import { TextField } from '@/components/ui/TextField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
-
-import { ExampleSearches } from './ExampleSearches';
-import { PeopleResults } from './PeopleResults';
-import { PostResults } from './PostResults';
 
 const DEBOUNCE_DELAY_MS = 250;
 const MAX_SEARCH_LENGTH = 100;

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '@/api/account';
 import { useDeleteAccount } from '@/api/accountData';
 import { getErrorMessage } from '@/api/errorMessages';
+import { DeletionSheet } from '@/components/settings/DeletionSheet';
+import { ExportRow } from '@/components/settings/ExportRow';
+import { SettingsSection } from '@/components/settings/SettingsSection';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -15,10 +18,6 @@ import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useSheet } from '@/components/ui/useSheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
-
-import { DeletionSheet } from './DeletionSheet';
-import { ExportRow } from './ExportRow';
-import { SettingsSection } from './SettingsSection';
 
 const DELETED_DATA_LABELS = [
   'Your meals, photos and gut records',

@@ -1,23 +1,22 @@
 import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '@/api/account';
+import { LEGAL_DOCUMENTS } from '@/components/legal/legalDocuments';
 import { SupportRow } from '@/components/legal/SupportRow';
 import { Avatar } from '@/components/photo/Avatar';
+import { ExportRow } from '@/components/settings/ExportRow';
+import { NotificationSettings } from '@/components/settings/NotificationSettings';
+import { PlanCard } from '@/components/settings/PlanCard';
+import { SettingsSection } from '@/components/settings/SettingsSection';
+import { SignOutRow } from '@/components/settings/SignOutRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { RootStackScreenProps } from '@/navigation/types';
-import { LEGAL_DOCUMENTS } from '@/screens/legal/legalDocuments';
 import { spacing } from '@/theme';
 import { APP_VERSION } from '@/utils/appConfig';
-
-import { ExportRow } from './ExportRow';
-import { NotificationSettings } from './NotificationSettings';
-import { PlanCard } from './PlanCard';
-import { SettingsSection } from './SettingsSection';
-import { SignOutRow } from './SignOutRow';
 
 const DOCUMENT_NAMES = ['disclaimer', 'terms', 'privacy'] as const;
 

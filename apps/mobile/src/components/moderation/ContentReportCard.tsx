@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ModerationAction } from '@/api/contentReports';
 import type { ContentReport } from '@/api/generated';
-import { REASON_LABELS, TARGET_NAMES } from '@/components/moderation/reportLabels';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
 import { formatElapsedTime } from '@/utils/dateFormat';
 
 import { ReportedContent } from './ReportedContent';
+import { REASON_LABELS, TARGET_NAMES } from './reportLabels';
 
 const TARGET_ICONS = { post: 'image', comment: 'comment', user: 'user' } as const;
 

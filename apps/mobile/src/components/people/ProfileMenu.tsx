@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { UserSummary } from '@/api/generated';
 import { ContentReportSheet } from '@/components/moderation/ContentReportSheet';
-import { BlockUserSheet } from '@/components/people/BlockUserSheet';
 import { ActionMenuSheet, type MenuAction } from '@/components/ui/ActionMenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheet } from '@/components/ui/useSheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { BlockUserSheet } from './BlockUserSheet';
 
 export function ProfileMenu({ user }: { user: UserSummary }) {
   const navigation = useNavigation();
