@@ -16,7 +16,9 @@ export function CountCard({ count, label, comparison }: CountCardProps) {
       <AppText variant="title" tabular>
         {count}
       </AppText>
-      <AppText variant="bodySmallStrong">{label}</AppText>
+      <AppText variant="bodySmallStrong" maxFontSizeMultiplier={1.4}>
+        {label}
+      </AppText>
       <AppText variant="caption" style={styles.comparison}>
         {comparison}
       </AppText>

@@ -14,10 +14,10 @@ export function LabeledValue({ label, value, leading }: LabeledValueProps) {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.row}>
       {leading}
-      <AppText variant="bodySmall" style={styles.label}>
+      <AppText variant="bodySmall" maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="bodySmallStrong" tabular>
+      <AppText variant="bodySmallStrong" maxFontSizeMultiplier={1.4} tabular>
         {value}
       </AppText>
     </View>
