@@ -93,9 +93,9 @@ export function LockedCards() {
 const useStyles = createStyleHook(({ colors }) => ({
   label: { marginTop: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  fullWidthCell: { flexBasis: '100%' },
-  halfWidthCell: { flexBasis: '40%', flexGrow: 1 },
-  card: { flexGrow: 1, padding: spacing.sm },
+  fullWidthCell: { flexBasis: '100%', flexDirection: 'row' },
+  halfWidthCell: { flexBasis: '40%', flexGrow: 1, flexDirection: 'row' },
+  card: { flex: 1, padding: spacing.sm },
   preview: {
     height: 88,
     alignItems: 'center',

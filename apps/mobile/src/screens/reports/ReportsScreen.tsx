@@ -94,6 +94,6 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  unitSelector: { width: 148 },
+  unitSelector: { width: 140 },
   content: { gap: spacing.md, paddingTop: spacing.xs },
 });
