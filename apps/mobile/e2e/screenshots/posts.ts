@@ -100,7 +100,7 @@ test('hidden post with long text', async ({ page, createAccount, openApp, apiUrl
     route.fulfill({ json: { ...comments, results } }),
   );
   await openApp(account);
-  await page.getByRole('button', { name: 'Slow-cooked' }).click();
+  await page.getByRole('button', { name: 'Slow-cooked' }).first().click();
   await captureText(page, 'Hidden by a moderator', 'post-hidden');
   await clickButton(page, 'Post options');
   await clickButton(page, 'Delete post');
@@ -109,7 +109,7 @@ test('hidden post with long text', async ({ page, createAccount, openApp, apiUrl
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Back');
   await captureText(page, 'Hidden', 'feed-hidden');
-  await page.getByRole('button', { name: 'Slow-cooked' }).click();
+  await page.getByRole('button', { name: 'Slow-cooked' }).first().click();
   await page.getByRole('button', { name: 'Options for' }).click();
   await captureScreen(page, 'comment-menu');
   await clickButton(page, 'Cancel');

@@ -20,7 +20,8 @@ const NARROW_WINDOW_WIDTH = 380;
 
 export function LowComfortDayRow({ day: { date, comfort, meals } }: { day: LowComfortDay }) {
   const sheet = useSheet();
-  const thumbnailCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 2 : 3;
+  const { width, fontScale } = useWindowDimensions();
+  const thumbnailCount = width / fontScale < NARROW_WINDOW_WIDTH ? 2 : 3;
   const title = formatDay(date, useToday());
   const mealCountText = meals.length > 0 ? formatCount(meals.length, 'meal') : 'No meals logged';
   const comfortText = `Comfort was ${comfort} of ${MAX_COMFORT}.`;

@@ -21,6 +21,7 @@ export function UsageMeter({ label, usage }: { label: string; usage: Usage['anal
         </AppText>
         <AppText
           variant="bodySmallStrong"
+          maxFontSizeMultiplier={1.4}
           color={remainingCount === 0 ? 'warning' : 'textPrimary'}
           tabular
         >
