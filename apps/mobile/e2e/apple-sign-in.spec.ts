@@ -1,5 +1,4 @@
-import { expect, restartApp, test } from './support';
-import { clickButton } from './support/posts';
+import { expect, getButton, restartApp, test } from './support';
 import { submitProfile } from './support/signIn';
 
 test("a first Apple sign-in prefills Profile setup with Apple's name", async ({
@@ -8,20 +7,20 @@ test("a first Apple sign-in prefills Profile setup with Apple's name", async ({
 }) => {
   await openApp();
 
-  await clickButton(page, 'Continue with Apple');
+  await getButton(page, 'Continue with Apple').click();
 
   await expect(page.getByLabel('Display name')).toHaveValue('Robin Park');
 });
 
 test('a second Apple sign-in opens the same account', async ({ page, openApp }) => {
   await openApp();
-  await clickButton(page, 'Continue with Apple');
+  await getButton(page, 'Continue with Apple').click();
   await submitProfile(page);
   await page.getByRole('tab', { name: 'Profile' }).waitFor();
   await page.evaluate(() => localStorage.removeItem('session-token'));
   await restartApp(page);
 
-  await clickButton(page, 'Continue with Apple');
+  await getButton(page, 'Continue with Apple').click();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByRole('heading', { name: 'Sam Rivera' })).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 import {
   createReport,
   openModerationQueue,
@@ -6,7 +6,7 @@ import {
   submitReport,
 } from './support/moderation';
 import { openProfile } from './support/people';
-import { clickButton, createComment, createPost } from './support/posts';
+import { createComment, createPost } from './support/posts';
 import { openSettings } from './support/settings';
 
 test('a reported post is hidden by a moderator and marked as hidden for its author', async ({
@@ -19,14 +19,14 @@ test('a reported post is hidden by a moderator and marked as hidden for its auth
   const author = await createAccount();
   const path = `/posts/${(await createPost(author, { caption: 'This soup cures IBS.' })).id}`;
   await openApp(account, { path });
-  await clickButton(page, 'Post options');
-  await clickButton(page, 'Report post');
+  await getButton(page, 'Post options').click();
+  await getButton(page, 'Report post').click();
   await submitReport(page, 'Harmful health claim', 'Promises a cure.');
   const moderatorPage = await openSecondDevice(await createAccount({ role: 'moderator' }));
   await openModerationQueue(moderatorPage);
 
   await (await scrollToReport(moderatorPage, author, 'post')).click();
-  await clickButton(moderatorPage, 'Hide post');
+  await getButton(moderatorPage, 'Hide post').click();
   await moderatorPage.getByText('The post is hidden').waitFor();
 
   await expect(account.api.get(path)).rejects.toThrow('404');
@@ -43,11 +43,11 @@ test("blocking after a report removes the author's comment", async ({
   const post = await createPost(account);
   await createComment(await createAccount({ displayName: 'Rex' }), post, 'Stop posting.');
   await openApp(account, { path: `/posts/${post.id}` });
-  await clickButton(page, "Options for Rex's comment");
-  await clickButton(page, 'Report comment');
+  await getButton(page, "Options for Rex's comment").click();
+  await getButton(page, 'Report comment').click();
   await submitReport(page, 'Harassment');
 
-  await clickButton(page, 'Block');
+  await getButton(page, 'Block').click();
 
   await expect(page.getByText('Stop posting.')).toBeHidden();
 });
@@ -62,8 +62,8 @@ test('an account is reported from its profile', async ({
   const moderator = await createAccount({ role: 'moderator' });
   await openApp(account);
   await openProfile(page, spammer);
-  await clickButton(page, 'Profile options');
-  await clickButton(page, 'Report account');
+  await getButton(page, 'Profile options').click();
+  await getButton(page, 'Report account').click();
 
   await submitReport(page, 'Spam');
 
@@ -85,7 +85,7 @@ test('a hidden user sees the mark on their own profile', async ({
   await openModerationQueue(page);
 
   await (await scrollToReport(page, account, 'account')).click();
-  await clickButton(page, 'Hide account');
+  await getButton(page, 'Hide account').click();
   await page.getByText('The account is hidden').waitFor();
 
   const userPage = await openSecondDevice(account);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, goOffline, goOnline, pickPhoto, restartApp, test } from './support';
+import { expect, getButton, goOffline, goOnline, pickPhoto, restartApp, test } from './support';
 import { createMeal, listGutRecords, listMeals, openLog } from './support/journal';
 
 async function saveGutRecord(page: Page, linkedMealName?: string) {
@@ -9,7 +9,7 @@ async function saveGutRecord(page: Page, linkedMealName?: string) {
   if (linkedMealName) {
     await page.getByRole('checkbox', { name: linkedMealName }).click();
   }
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await page.getByRole('button', { name: 'Feeling good, Private' }).waitFor();
 }
 
@@ -25,13 +25,13 @@ test('a photo meal and a linked gut record saved offline reach the server once a
   await openApp(account);
   await openLog(page);
   await goOffline(page);
-  await page.getByRole('button', { name: 'Record', exact: true }).click();
+  await getButton(page, 'Record').click();
   await page.getByRole('button', { name: 'Manual entry' }).click();
   await page.getByRole('button', { name: 'Add photo' }).click();
   await pickPhoto(page.getByRole('button', { name: 'Camera' }));
   await page.getByRole('button', { name: 'Change photo' }).waitFor();
   await page.getByLabel('Dish name').fill('Lentil soup');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await saveGutRecord(page, 'Lentil soup');
 
   await restartApp(page);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { expect, goOffline, goOnline, test } from './support';
+import { expect, getButton, goOffline, goOnline, test } from './support';
 import { followAccount, goBack, openBlockedUsers, openProfile, searchFor } from './support/people';
 import { createComment, createPost } from './support/posts';
 
@@ -98,7 +98,7 @@ test('viewing the inbox clears the unread count', async ({
   await expect(page.getByText('1 new')).toBeVisible();
   await goBack(page);
 
-  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
 test('a notification sent while offline arrives after reconnecting', async ({
@@ -169,7 +169,7 @@ test('blocking from a profile removes the user from search and the feed', async 
 
   await page.getByRole('button', { name: 'Profile options' }).click();
   await page.getByRole('button', { name: `Block @${author.user.handle}` }).click();
-  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await getButton(page, 'Block').click();
 
   await expect(page.getByText('Nobody found')).toBeVisible();
   await goBack(page);

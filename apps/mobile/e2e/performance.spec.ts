@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { type Account, expect, restartApp, test } from './support';
+import { type Account, expect, getButton, restartApp, test } from './support';
 import { openLog } from './support/journal';
-import { clickButton, createPost } from './support/posts';
+import { createPost } from './support/posts';
 
 const DISH_NAME = 'Roasted fennel';
 
@@ -62,7 +62,7 @@ test('each size of a photo is downloaded once, across screens and restarts', asy
     await page.getByRole('tab', { name: tabName }).click();
     await waitForDishPhoto(page);
     await getDishButton(page).click();
-    await clickButton(page, 'Back');
+    await getButton(page, 'Back').click();
   }
   await restartApp(page);
   await waitForDishPhoto(page);

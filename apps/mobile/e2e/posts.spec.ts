@@ -1,6 +1,6 @@
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 import { createGutRecord, createMeal, listMeals } from './support/journal';
-import { clickButton, createAiMeal, createComment, createPost, openCompose } from './support/posts';
+import { createAiMeal, createComment, createPost, openCompose } from './support/posts';
 
 test('acceptance check 3: at 20 AI posts, an AI post is refused and a manual post succeeds', async ({
   page,
@@ -15,16 +15,16 @@ test('acceptance check 3: at 20 AI posts, an AI post is refused and a manual pos
 
   await openCompose(page, 'Analyzed stew');
   await page.getByRole('textbox', { name: 'Caption' }).fill('Sunday lunch');
-  await clickButton(page, 'Post');
+  await getButton(page, 'Post').click();
 
   await expect(page.getByText("You've reached today's limit")).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Caption' })).toHaveValue('Sunday lunch');
 
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Discard');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Back').click();
   await openCompose(page, 'Manual porridge');
-  await clickButton(page, 'Post');
+  await getButton(page, 'Post').click();
 
   await expect(page.getByRole('textbox', { name: 'Add a comment' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Manual porridge' })).toBeVisible();
@@ -74,9 +74,9 @@ test("acceptance check 9: a block hides the blocker's post and the blocked user'
   await createComment(commenter, post, 'Needs more salt');
   await openApp(account, { path: `/posts/${post.id}` });
 
-  await clickButton(page, "Options for Blake's comment");
-  await clickButton(page, `Block @${commenter.user.handle}`);
-  await clickButton(page, 'Block');
+  await getButton(page, "Options for Blake's comment").click();
+  await getButton(page, `Block @${commenter.user.handle}`).click();
+  await getButton(page, 'Block').click();
 
   await expect(page.getByText('Needs more salt')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Comments, 0' })).toBeVisible();
@@ -93,10 +93,10 @@ test('"Log this meal" and "Save & post" publish a copy of a post', async ({
   const post = await createPost(await createAccount(), { dishName: 'Shared dal' });
   await openApp(account, { path: `/posts/${post.id}` });
 
-  await clickButton(page, 'Log this meal');
-  await clickButton(page, 'Save & post');
+  await getButton(page, 'Log this meal').click();
+  await getButton(page, 'Save & post').click();
   await page.getByRole('radio', { name: 'Followers' }).click();
-  await clickButton(page, 'Post');
+  await getButton(page, 'Post').click();
 
   await expect(page.getByRole('button', { name: `@${account.user.handle}` })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Shared dal' })).toBeVisible();
@@ -114,7 +114,7 @@ test('a saved post appears in the Saved list', async ({
   await page.getByText('No comments yet').waitFor();
 
   await page.getByRole('checkbox', { name: 'Save' }).click();
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('radio', { name: 'Saved' }).click();
 
@@ -129,7 +129,7 @@ test('a sent comment scrolls into view', async ({ page, account, openApp }) => {
   await openApp(account, { path: `/posts/${post.id}` });
 
   await page.getByRole('textbox', { name: 'Add a comment' }).fill('Newest comment');
-  await clickButton(page, 'Send comment');
+  await getButton(page, 'Send comment').click();
 
   await expect(page.getByRole('textbox', { name: 'Add a comment' })).toBeEmpty();
   await expect(page.getByText('Newest comment')).toBeInViewport();
@@ -140,9 +140,9 @@ test('deleting a post returns to a feed without it', async ({ page, account, ope
   await openApp(account);
   await page.getByRole('button', { name: 'Burnt toast' }).click();
 
-  await clickButton(page, 'Post options');
-  await clickButton(page, 'Delete post');
-  await clickButton(page, 'Delete');
+  await getButton(page, 'Post options').click();
+  await getButton(page, 'Delete post').click();
+  await getButton(page, 'Delete').click();
 
   await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
   await expect(page.getByText('Burnt toast')).toBeHidden();

@@ -1,4 +1,4 @@
-import { expect, goOffline, goOnline, test } from './support';
+import { expect, getButton, goOffline, goOnline, test } from './support';
 import { createMeal, openLog } from './support/journal';
 import { openPreviousMonthReport, openReports } from './support/reports';
 
@@ -43,7 +43,7 @@ test('an open report includes an entry once it has synced', async ({
   await page.getByRole('button', { name: 'How does your gut feel?' }).click();
   await goOffline(page);
   await page.getByRole('radio', { name: /Good/ }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await openReports(page);
   await page.getByText('1 change will count here once synced.').waitFor();
 

@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import type { Analysis } from '../../src/api/generated';
-import { type Account, captureScreen, goOffline, test } from '../support';
+import { type Account, captureScreen, getButton, goOffline, test } from '../support';
 import { createGutRecord, createMeal, openLog } from '../support/journal';
 
 const LONG_DISH_NAME = 'Slow-roasted root vegetables with whipped feta, toasted seeds and herb oil';
 const LONG_NOTE = 'Felt heavy for most of the afternoon, then better after a long walk and tea.';
 
 async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).first().click();
+  await getButton(page, name).first().click();
 }
 
 async function captureText(page: Page, text: string | RegExp, name: string) {

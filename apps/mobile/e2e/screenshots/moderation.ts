@@ -1,6 +1,6 @@
 import type { ContentReportPage, PostPage } from '@/api/generated';
 
-import { captureScreen, expect, goOffline, goOnline, test } from '../support';
+import { captureScreen, expect, getButton, goOffline, goOnline, test } from '../support';
 import {
   createReport,
   openModerationQueue,
@@ -8,7 +8,7 @@ import {
   submitReport,
 } from '../support/moderation';
 import { goBack } from '../support/people';
-import { clickButton, createPost } from '../support/posts';
+import { createPost } from '../support/posts';
 
 const QUEUE_PATH = '/moderation/content-reports';
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
@@ -16,16 +16,16 @@ const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
 test('report sheet', async ({ page, account, createAccount, openApp }) => {
   const post = await createPost(await createAccount(), { caption: 'This cures IBS in a week.' });
   await openApp(account, { path: `/posts/${post.id}` });
-  await clickButton(page, 'Post options');
+  await getButton(page, 'Post options').click();
   await captureScreen(page, 'menu');
-  await clickButton(page, 'Report post');
+  await getButton(page, 'Report post').click();
   await page.getByRole('radio', { name: 'Spam' }).waitFor();
   await captureScreen(page, 'report');
 
   await page.getByRole('radio', { name: 'Harmful health claim' }).click();
   await page.getByRole('textbox', { name: 'Note (optional)' }).fill('Promises a cure.');
   await goOffline(page);
-  await clickButton(page, 'Send report');
+  await getButton(page, 'Send report').click();
   await expect(page.getByText('Check your connection')).toBeVisible();
   await captureScreen(page, 'report-failed');
 
@@ -52,7 +52,7 @@ test('queue', async ({ page, account, createAccount, getSeedAccount, openApp }) 
 
   await (await scrollToReport(page, spammer, 'account')).click();
   await captureScreen(page, 'queue-hide');
-  await clickButton(page, 'Cancel');
+  await getButton(page, 'Cancel').click();
 
   await goOffline(page);
   await captureScreen(page, 'queue-offline');
@@ -69,13 +69,13 @@ test('queue without reports', async ({ page, apiUrl, getSeedAccount, openApp }) 
   await goBack(page);
 
   await page.route(apiUrl + QUEUE_PATH, (route) => route.abort());
-  await clickButton(page, 'Moderation queue');
+  await getButton(page, 'Moderation queue').click();
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await captureScreen(page, 'queue-error');
 
   const json: ContentReportPage = { results: [], nextCursor: null };
   await page.route(apiUrl + QUEUE_PATH, (route) => route.fulfill({ json }));
-  await clickButton(page, 'Try again');
+  await getButton(page, 'Try again').click();
   await expect(page.getByText('All clear')).toBeVisible();
   await captureScreen(page, 'queue-empty');
 });

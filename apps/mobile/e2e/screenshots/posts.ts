@@ -1,14 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { CommentPage, PostPage } from '../../src/api/generated';
-import { captureScreen, goOffline, test } from '../support';
-import {
-  clickButton,
-  createAiMeal,
-  createComment,
-  createPost,
-  openCompose,
-} from '../support/posts';
+import { captureScreen, getButton, goOffline, test } from '../support';
+import { createAiMeal, createComment, createPost, openCompose } from '../support/posts';
 
 const LONG_TEXT = 'Simmered all afternoon with a little too much smoked paprika. ';
 
@@ -42,12 +36,12 @@ test('seeded feed and post', async ({ page, getSeedAccount, openApp, apiUrl }) =
     .first()
     .click();
   await captureText(page, 'Log this meal', 'post');
-  await clickButton(page, 'Post options');
+  await getButton(page, 'Post options').click();
   await captureScreen(page, 'post-menu');
-  await clickButton(page, 'Cancel');
+  await getButton(page, 'Cancel').click();
   await goOffline(page);
   await captureText(page, "You're offline", 'post-offline');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await captureScreen(page, 'feed-offline');
 });
 
@@ -65,7 +59,7 @@ test('feed states', async ({ page, getSeedAccount, openApp, apiUrl }) => {
   await page.route(`${apiUrl}/feed*`, (route) =>
     route.fulfill({ json: { results: [], nextCursor: null } }),
   );
-  await clickButton(page, 'Try again');
+  await getButton(page, 'Try again').click();
   await captureText(page, 'No posts yet', 'feed-empty');
 });
 
@@ -78,7 +72,7 @@ test('post states', async ({ page, account, openApp, apiUrl }) => {
   failRequests();
   await captureText(page, "That didn't load", 'post-error');
   await page.unroute(apiUrl + path);
-  await clickButton(page, 'Try again');
+  await getButton(page, 'Try again').click();
   await captureText(page, 'Post not found', 'post-not-found');
 });
 
@@ -102,17 +96,17 @@ test('hidden post with long text', async ({ page, createAccount, openApp, apiUrl
   await openApp(account);
   await page.getByRole('button', { name: 'Slow-cooked' }).first().click();
   await captureText(page, 'Hidden by a moderator', 'post-hidden');
-  await clickButton(page, 'Post options');
-  await clickButton(page, 'Delete post');
+  await getButton(page, 'Post options').click();
+  await getButton(page, 'Delete post').click();
   await page.getByText('Delete this post?').waitFor();
   await captureScreen(page, 'post-delete');
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
   await captureText(page, 'Hidden', 'feed-hidden');
   await page.getByRole('button', { name: 'Slow-cooked' }).first().click();
   await page.getByRole('button', { name: 'Options for' }).click();
   await captureScreen(page, 'comment-menu');
-  await clickButton(page, 'Cancel');
+  await getButton(page, 'Cancel').click();
   await page.getByRole('textbox', { name: 'Add a comment' }).fill(LONG_TEXT.repeat(5));
   await page.getByText('Hidden', { exact: true }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'comment-too-long');
@@ -126,18 +120,18 @@ test('compose', async ({ page, account, openApp }) => {
   await page.getByRole('radio', { name: 'Followers' }).click();
   await captureScreen(page, 'compose');
   await account.api.setUsage({ aiPosts: 5 });
-  await clickButton(page, 'Post');
+  await getButton(page, 'Post').click();
   await captureText(page, 'No AI-assisted posts left', 'compose-limit');
-  await clickButton(page, 'Close');
+  await getButton(page, 'Close').click();
   await captureScreen(page, 'compose-discard');
 });
 
 test('compose before the meal has synced', async ({ page, account, openApp, apiUrl }) => {
   const post = await createPost(account, { visibility: 'followers' });
   await openApp(account, { path: `/posts/${post.id}` });
-  await clickButton(page, 'Log this meal');
+  await getButton(page, 'Log this meal').click();
   await page.route(`${apiUrl}/meals/*`, (route) => route.abort());
-  await clickButton(page, 'Save & post');
+  await getButton(page, 'Save & post').click();
   await captureText(page, 'Syncing your meal', 'compose-syncing');
   await goOffline(page);
   await captureText(page, 'Posting needs a connection', 'compose-offline');
@@ -148,7 +142,7 @@ test('compose for a posted meal', async ({ page, account, openApp }) => {
   await openApp(account);
   await page.getByRole('tab', { name: 'Log' }).click();
   await page.getByRole('button', { name: 'Weeknight curry' }).click();
-  await clickButton(page, 'Edit');
-  await clickButton(page, 'Save & post');
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Save & post').click();
   await captureText(page, 'Already shared', 'compose-already-shared');
 });

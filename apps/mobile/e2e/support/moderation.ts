@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { ContentReportInput } from '@/api/generated';
 
 import type { Account } from './accounts';
-import { clickButton } from './posts';
+import { getButton } from './locators';
 import { openSettings } from './settings';
 
 export function createReport(reporter: Account, report: ContentReportInput): Promise<void> {
@@ -14,13 +14,13 @@ export function createReport(reporter: Account, report: ContentReportInput): Pro
 export async function submitReport(page: Page, reasonLabel: string, note = ''): Promise<void> {
   await page.getByRole('radio', { name: reasonLabel }).click();
   await page.getByRole('textbox', { name: 'Note (optional)' }).fill(note);
-  await clickButton(page, 'Send report');
+  await getButton(page, 'Send report').click();
   await page.getByRole('heading', { name: 'Thanks for telling us' }).waitFor();
 }
 
 export async function openModerationQueue(page: Page): Promise<void> {
   await openSettings(page);
-  await clickButton(page, 'Moderation queue');
+  await getButton(page, 'Moderation queue').click();
 }
 
 /** Scrolls the virtualized queue until the report on the `targetName` of `author` is rendered. */

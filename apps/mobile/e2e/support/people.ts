@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Account } from './accounts';
+import { getButton } from './locators';
 
 export function followAccount(follower: Account, followee: Account): Promise<void> {
   return follower.api.put(`/users/${followee.user.id}/follow`);
@@ -24,5 +25,5 @@ export async function openBlockedUsers(page: Page): Promise<void> {
 }
 
 export async function goBack(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
 }

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Meal, MealInput, Post, PostInput } from '../../src/api/generated';
 import type { Account } from './accounts';
 import { createMeal } from './journal';
+import { getButton } from './locators';
 
 type PostOptions = Partial<MealInput & Omit<PostInput, 'mealId'>>;
 
@@ -24,14 +25,10 @@ export async function createComment(account: Account, post: Post, body: string):
   await account.api.post(`/posts/${post.id}/comments`, { body });
 }
 
-export function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Opens Compose from the detail screen of one of today's meals. */
 export async function openCompose(page: Page, dishName: string): Promise<void> {
   await page.getByRole('tab', { name: 'Log' }).click();
   await page.getByRole('button', { name: dishName }).click();
-  await clickButton(page, 'Post');
+  await getButton(page, 'Post').click();
   await page.getByRole('heading', { name: 'New post' }).waitFor();
 }
