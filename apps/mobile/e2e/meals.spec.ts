@@ -219,7 +219,7 @@ test('an edit can change the photo and keeps the date of another time zone', asy
 
   await getButton(page, /^Edit/).click();
   await getButton(page, 'Change photo').click();
-  await pickPhoto(getButton(page, 'Library'));
+  await pickPhoto(getButton(page, 'Choose from library'));
   await expect(getButton(page, 'Change photo')).toBeEnabled();
   await getButton(page, 'Save').click();
 

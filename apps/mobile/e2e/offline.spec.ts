@@ -28,7 +28,7 @@ test('a photo meal and a linked gut record saved offline reach the server once a
   await getButton(page, 'Record').click();
   await page.getByRole('button', { name: 'Manual entry' }).click();
   await page.getByRole('button', { name: 'Add photo' }).click();
-  await pickPhoto(page.getByRole('button', { name: 'Camera' }));
+  await pickPhoto(getButton(page, 'Take a photo'));
   await page.getByRole('button', { name: 'Change photo' }).waitFor();
   await page.getByLabel('Dish name').fill('Lentil soup');
   await getButton(page, 'Save').click();

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useCurrentUser } from '@/api/account';
+import { showErrorToast } from '@/components/ui/toasts';
 import { type PhotoSource, type TemporaryPhoto, useServices } from '@/services';
 import { createAccountStore } from '@/state/accountStore';
 import type { MealDraft } from '@/state/meal-drafts/mealDraft';
@@ -8,7 +9,7 @@ import type { MealDraft } from '@/state/meal-drafts/mealDraft';
 type PhotoPurpose = 'meal' | 'avatar';
 
 /** The open draft that receives a meal photo, or else the past date of the new meal. */
-export interface PhotoTarget {
+interface PhotoTarget {
   draft?: MealDraft;
   date?: string;
 }
@@ -18,9 +19,6 @@ export interface PickedPhoto {
   path: string;
   capturedAt: string | null;
 }
-
-export type PhotoPickerResult =
-  { status: 'picked'; photo: PickedPhoto } | { status: 'canceled' | 'denied' | 'failed' };
 
 // Persisted, so that a photo recovered after a restart goes to the feature that opened the picker.
 const lastRequestStore = createAccountStore<{ purpose: PhotoPurpose | null; target: PhotoTarget }>(
@@ -37,33 +35,41 @@ function useSavePhoto(): (photo: TemporaryPhoto) => Promise<PickedPhoto> {
   });
 }
 
-/** iOS cannot present the picker while a sheet is closing: call `pickPhoto` after it has closed. */
-export function usePhotoPicker(purpose: PhotoPurpose) {
+/**
+ * The caller renders `<PhotoPermissionSheet {...permissionSheetProps} />`. iOS cannot present the
+ * picker while a sheet is closing, so call `pickPhoto` after it has closed.
+ */
+export function usePhotoPicker(purpose: PhotoPurpose, onPhoto: (photo: PickedPhoto) => void) {
   const { photoPicker } = useServices();
   const savePhoto = useSavePhoto();
   const [isPicking, setIsPicking] = useState(false);
+  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
-  async function pickPhoto(
-    source: PhotoSource,
-    target: PhotoTarget = {},
-  ): Promise<PhotoPickerResult> {
+  async function pickPhoto(source: PhotoSource, target: PhotoTarget = {}): Promise<void> {
     setIsPicking(true);
     lastRequestStore.setState({ purpose, target });
     try {
       if (!(await photoPicker.requestPermission(source))) {
-        return { status: 'denied' };
+        setDeniedSource(source);
+        return;
       }
       const photo = await photoPicker.pickPhoto(source);
-      return photo ? { status: 'picked', photo: await savePhoto(photo) } : { status: 'canceled' };
+      if (photo) {
+        onPhoto(await savePhoto(photo));
+      }
     } catch {
-      return { status: 'failed' };
+      showErrorToast("We couldn't open that photo. Please try again.");
     } finally {
       setIsPicking(false);
       lastRequestStore.setState({ target: {} });
     }
   }
 
-  return { pickPhoto, isPicking };
+  return {
+    pickPhoto,
+    isPicking,
+    permissionSheetProps: { deniedSource, onClose: () => setDeniedSource(null) },
+  };
 }
 
 /**

@@ -1,14 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/photo/Avatar';
-import { ActionMenuSheet, type MenuAction } from '@/components/ui/ActionMenuSheet';
+import { PhotoMenuSheet } from '@/components/photo/PhotoMenuSheet';
+import { PhotoPermissionSheet } from '@/components/photo/PhotoPermissionSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { showErrorToast } from '@/components/ui/toasts';
+import { useSheet } from '@/components/ui/useSheet';
 import { type PickedPhoto, usePhotoPicker, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
-import { type PhotoSource, useServices } from '@/services';
+import { useServices } from '@/services';
 import { spacing } from '@/theme';
 
 import type { ProfileValues } from './profileSchema';
@@ -21,10 +21,9 @@ interface AvatarFieldProps {
 }
 
 export function AvatarField({ displayName, value, onChange, disabled }: AvatarFieldProps) {
-  const { photoFiles, systemSettings } = useServices();
-  const { pickPhoto, isPicking } = usePhotoPicker('avatar');
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const { photoFiles } = useServices();
+  const { pickPhoto, isPicking, permissionSheetProps } = usePhotoPicker('avatar', selectPhoto);
+  const menu = useSheet();
   const { photoKey, photoPath } = value;
   const hasPhoto = photoKey !== null || photoPath !== null;
 
@@ -40,33 +39,9 @@ export function AvatarField({ displayName, value, onChange, disabled }: AvatarFi
     return () => void photoFiles.deletePhoto(photoPath);
   }, [photoFiles, photoPath]);
 
-  async function pickAvatar(source: PhotoSource) {
-    const result = await pickPhoto(source);
-    if (result.status === 'picked') selectPhoto(result.photo);
-    if (result.status === 'denied') setDeniedSource(source);
-    if (result.status === 'failed') showErrorToast("We couldn't open that photo. Try another.");
-  }
-
-  const menuActions: MenuAction[] = [
-    { label: 'Take a photo', icon: 'camera', onPress: () => void pickAvatar('camera') },
-    { label: 'Choose from library', icon: 'image', onPress: () => void pickAvatar('library') },
-  ];
-  if (hasPhoto) {
-    menuActions.push({
-      label: 'Remove photo',
-      icon: 'trash',
-      destructive: true,
-      onPress: () => selectPhoto(null),
-    });
-  }
-
   return (
     <View style={styles.field}>
-      <Avatar
-        user={{ displayName, avatarKey: photoKey }}
-        photoPath={photoPath ?? undefined}
-        size={88}
-      />
+      <Avatar user={{ displayName, avatarKey: photoKey }} photoPath={photoPath} size={88} />
       <View style={styles.action}>
         <Button
           label={hasPhoto ? 'Change photo' : 'Add a photo'}
@@ -75,25 +50,17 @@ export function AvatarField({ displayName, value, onChange, disabled }: AvatarFi
           size="compact"
           pending={isPicking}
           disabled={disabled}
-          onPress={() => setIsMenuVisible(true)}
+          onPress={menu.open}
         />
         {!hasPhoto && <AppText variant="caption">Optional</AppText>}
       </View>
-      <ActionMenuSheet
-        visible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
+      <PhotoMenuSheet
+        {...menu.props}
         title="Profile photo"
-        actions={menuActions}
+        onSelectSource={pickPhoto}
+        onRemove={hasPhoto ? () => selectPhoto(null) : undefined}
       />
-      <ConfirmSheet
-        visible={deniedSource !== null}
-        onClose={() => setDeniedSource(null)}
-        title={deniedSource === 'camera' ? 'Camera access is off' : 'Photo access is off'}
-        message="To add a profile photo, allow access in Settings. Your profile works without one, too."
-        confirmLabel="Open Settings"
-        cancelLabel="Not now"
-        onConfirm={() => void systemSettings.openSettings()}
-      />
+      <PhotoPermissionSheet {...permissionSheetProps} />
     </View>
   );
 }

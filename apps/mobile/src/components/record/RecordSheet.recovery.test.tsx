@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { PhotoButton } from '@/components/review/PhotoButton';
 import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
-import { useRecordSheetStore } from '@/state/recordSheetStore';
+import { openRecordSheet } from '@/state/recordSheetStore';
 import { pressButton, renderWithProviders } from '@/testing';
 import { createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
 
@@ -16,8 +16,8 @@ async function renderWithInterruptedCamera(element: ReactElement) {
   const photoPicker = jest.mocked(services.photoPicker);
   photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
 
-  async function takePhotoAndRestart() {
-    await pressButton('Camera');
+  async function takePhotoAndRestart(buttonName: string) {
+    await pressButton(buttonName);
     await waitFor(() => expect(photoPicker.pickPhoto).toHaveBeenCalled());
     photoPicker.getPendingPhoto.mockResolvedValue({ uri: 'file:///pending.jpg', capturedAt: null });
     await rerenderAsync(<RecordSheet key="restarted" />);
@@ -35,9 +35,9 @@ test('a recovered photo is analyzed as a meal of the day that was selected', asy
   const { takePhotoAndRestart, findOpenedDraft } = await renderWithInterruptedCamera(
     <RecordSheet />,
   );
-  await act(async () => useRecordSheetStore.setState({ isOpen: true, date: '2026-12-24' }));
+  await act(async () => openRecordSheet('2026-12-24'));
 
-  await takePhotoAndRestart();
+  await takePhotoAndRestart('Camera');
 
   expect(await findOpenedDraft()).toMatchObject({
     routeName: 'Analyzing',
@@ -48,12 +48,12 @@ test('a recovered photo is analyzed as a meal of the day that was selected', asy
 test('a recovered photo returns to the meal that was being edited', async () => {
   const draft = createEmptyDraft({ isNewMeal: false });
   const { takePhotoAndRestart, findOpenedDraft } = await renderWithInterruptedCamera(
-    <PhotoButton mealId={draft.baseMeal.id} hasPhoto={false} />,
+    <PhotoButton mealId={draft.baseMeal.id} action="add" />,
   );
   act(() => putDraft(draft));
   await userEvent.press(screen.getByRole('button', { name: 'Add photo' }));
 
-  await takePhotoAndRestart();
+  await takePhotoAndRestart('Take a photo');
 
   expect(await findOpenedDraft()).toMatchObject({
     routeName: 'ReviewMeal',

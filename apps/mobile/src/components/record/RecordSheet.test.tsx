@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { AppServices } from '@/services';
 import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
-import { useRecordSheetStore } from '@/state/recordSheetStore';
+import { openRecordSheet } from '@/state/recordSheetStore';
 import { createFakeServices, pressButton, renderWithProviders, setOnline } from '@/testing';
 import { createAiMeal, createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
 
@@ -17,7 +17,7 @@ async function renderOpenSheet({ date, photoPicker }: SheetOptions = {}) {
   const { getCurrentRoute, services } = await renderWithProviders(<RecordSheet />, {
     services: { photoPicker: { ...createFakeServices().photoPicker, ...photoPicker } },
   });
-  await act(async () => useRecordSheetStore.setState({ isOpen: true, date }));
+  await act(async () => openRecordSheet(date));
   await screen.findByText('Analyses left');
 
   async function findOpenedDraft() {

@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useFrequentMealsQuery } from '@/api/mealEstimates';
-import { useUsageQuery } from '@/api/usage';
-import { PhotoPermissionSheet } from '@/components/meal/PhotoPermissionSheet';
-import { AppText } from '@/components/ui/AppText';
+import { PhotoPermissionSheet } from '@/components/photo/PhotoPermissionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { QuotaBadge } from '@/components/ui/QuotaBadge';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import { useSheet } from '@/components/ui/useSheet';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useMealPhotoPicker } from '@/hooks/useMealPhotoPicker';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { type PickedPhoto, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
@@ -25,10 +20,10 @@ import { useToday } from '@/hooks/useToday';
 import type { PhotoSource } from '@/services';
 import { type MealDraft, replacePhoto } from '@/state/meal-drafts/mealDraft';
 import { closeRecordSheet, openRecordSheet, useRecordSheetStore } from '@/state/recordSheetStore';
-import { spacing } from '@/theme';
 import { formatDay } from '@/utils/dateFormat';
 
 import { AnalysisLimitSheet } from './AnalysisLimitSheet';
+import { AnalysisQuota } from './AnalysisQuota';
 import { DraftList } from './DraftList';
 import { FrequentMeals } from './FrequentMeals';
 import { PhotoProgress } from './PhotoProgress';
@@ -43,7 +38,6 @@ export function RecordSheet() {
   const canAnalyze = isOnline && !isAtLimit;
   const { data: frequentMeals = [] } = useFrequentMealsQuery();
   const { openDraft, startManualMeal, startPhotoMeal, logMealAgain } = useStartMealDraft();
-  const { pickMealPhoto, isPicking, permissionSheetProps } = useMealPhotoPicker();
   const discardDraft = useDiscardDraft();
   const openPaywall = useOpenPaywall();
 
@@ -53,6 +47,7 @@ export function RecordSheet() {
   const [selectedSource, setSelectedSource] = useState<PhotoSource>('camera');
   const [mealIdToDiscard, setMealIdToDiscard] = useState<string | null>(null);
   const pastDate = date === today ? undefined : date;
+  const photoPicker = usePhotoPicker('meal', (photo) => handlePhoto(photo, pastDate));
 
   function closeSheet(afterClose: () => void) {
     deferAction(afterClose);
@@ -64,7 +59,7 @@ export function RecordSheet() {
   }
 
   function pickPhoto(source: PhotoSource) {
-    void pickMealPhoto(source, { date: pastDate }, (photo) => handlePhoto(photo, pastDate));
+    void photoPicker.pickPhoto(source, { date: pastDate });
   }
 
   function selectSource(source: PhotoSource) {
@@ -136,14 +131,17 @@ export function RecordSheet() {
           onSelect={(meal) => closeSheet(() => logMealAgain(meal, pastDate))}
         />
       </Sheet>
-      {isPicking && <PhotoProgress />}
+      {photoPicker.isPicking && <PhotoProgress />}
       <AnalysisLimitSheet
         sheet={limitSheet}
         onManualEntry={startManualEntry}
         onAddPhoto={() => pickPhoto(selectedSource)}
         onUpgrade={() => openPaywall(() => openRecordSheet(date))}
       />
-      <PhotoPermissionSheet {...permissionSheetProps} onManualEntry={startManualEntry} />
+      <PhotoPermissionSheet
+        {...photoPicker.permissionSheetProps}
+        onManualEntry={startManualEntry}
+      />
       <ConfirmSheet
         visible={mealIdToDiscard !== null}
         onClose={() => setMealIdToDiscard(null)}
@@ -156,21 +154,3 @@ export function RecordSheet() {
     </>
   );
 }
-
-/** Mounts each time the sheet opens, which refetches a stale count. */
-function AnalysisQuota() {
-  const { data: usage } = useUsageQuery();
-
-  if (!usage) return null;
-
-  return (
-    <View accessible style={styles.quota}>
-      <AppText variant="caption">Analyses left</AppText>
-      <QuotaBadge usage={usage.analyses} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  quota: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});

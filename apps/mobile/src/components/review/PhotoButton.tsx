@@ -1,57 +1,47 @@
-import { PhotoPermissionSheet } from '@/components/meal/PhotoPermissionSheet';
-import { ActionMenuSheet, type MenuAction } from '@/components/ui/ActionMenuSheet';
+import { PhotoMenuSheet } from '@/components/photo/PhotoMenuSheet';
+import { PhotoPermissionSheet } from '@/components/photo/PhotoPermissionSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheet } from '@/components/ui/useSheet';
-import { useMealPhotoPicker } from '@/hooks/useMealPhotoPicker';
-import { type PhotoSource, useServices } from '@/services';
+import { type PickedPhoto, usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useServices } from '@/services';
 import { deletePhotoIfUnused } from '@/state/localPhotos';
 import { replacePhoto } from '@/state/meal-drafts/mealDraft';
 import { getDraft, updateDraft } from '@/state/meal-drafts/mealDraftStore';
 
-export function PhotoButton({ mealId, hasPhoto }: { mealId: string; hasPhoto: boolean }) {
+const LABELS = { add: 'Add photo', change: 'Change photo', replace: 'Try another photo' };
+
+interface PhotoButtonProps {
+  mealId: string;
+  /** Only `change` can also remove the draft's photo. */
+  action: keyof typeof LABELS;
+}
+
+export function PhotoButton({ mealId, action }: PhotoButtonProps) {
   const { photoFiles } = useServices();
-  const { pickMealPhoto, isPicking, permissionSheetProps } = useMealPhotoPicker();
   const menu = useSheet();
+  const { pickPhoto, isPicking, permissionSheetProps } = usePhotoPicker('meal', setPhoto);
+  const buttonProps = { label: LABELS[action], pending: isPicking, onPress: menu.open };
 
-  function setPhoto(photoPath: string | null) {
+  function setPhoto(photo: PickedPhoto | null) {
     const previousPath = getDraft(mealId)?.localPhoto;
-    updateDraft(mealId, (draft) => replacePhoto(draft, photoPath));
+    updateDraft(mealId, (draft) => replacePhoto(draft, photo?.path ?? null));
     deletePhotoIfUnused(photoFiles, previousPath);
-  }
-
-  function pickPhoto(source: PhotoSource) {
-    void pickMealPhoto(source, { draft: getDraft(mealId) }, (photo) => setPhoto(photo.path));
-  }
-
-  const actions: MenuAction[] = [
-    { label: 'Camera', icon: 'camera', onPress: () => pickPhoto('camera') },
-    { label: 'Library', icon: 'image', onPress: () => pickPhoto('library') },
-  ];
-  if (hasPhoto) {
-    actions.push({
-      label: 'Remove photo',
-      icon: 'trash',
-      destructive: true,
-      onPress: () => setPhoto(null),
-    });
   }
 
   return (
     <>
-      {hasPhoto ? (
-        <IconButton icon="camera" label="Change photo" pending={isPicking} onPress={menu.open} />
+      {action === 'change' ? (
+        <IconButton icon="camera" {...buttonProps} />
       ) : (
-        <Button
-          label="Add photo"
-          icon="camera"
-          variant="secondary"
-          size="compact"
-          pending={isPicking}
-          onPress={menu.open}
-        />
+        <Button icon="camera" variant="secondary" size="compact" {...buttonProps} />
       )}
-      <ActionMenuSheet {...menu.props} title="Meal photo" actions={actions} />
+      <PhotoMenuSheet
+        {...menu.props}
+        title="Meal photo"
+        onSelectSource={(source) => pickPhoto(source, { draft: getDraft(mealId) })}
+        onRemove={action === 'change' ? () => setPhoto(null) : undefined}
+      />
       <PhotoPermissionSheet {...permissionSheetProps} />
     </>
   );

@@ -46,7 +46,7 @@ export function ReviewHeader({ meal, localPhoto }: { meal: Meal; localPhoto: str
             {meal.source === 'ai' && (
               <Badge label="AI estimate" icon="sparks" style={styles.badge} />
             )}
-            <PhotoButton mealId={meal.id} hasPhoto={showsPhoto} />
+            <PhotoButton mealId={meal.id} action={showsPhoto ? 'change' : 'add'} />
           </>
         }
       />

@@ -75,7 +75,7 @@ describe('saving', () => {
     await renderReview();
 
     await pressButton('Change photo');
-    await pressButton('Library');
+    await pressButton('Choose from library');
     await screen.findByRole('button', { name: 'Analyze photo' });
 
     expect(await saveAndGetOperation()).toMatchObject({

@@ -5,6 +5,7 @@ import type { OtpInputRef } from 'react-native-otp-entry';
 import { useRequestEmailCode, useVerifyEmailCode } from '@/api/account';
 import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
+import { CODE_LENGTH, CodeInput } from '@/components/sign-in/CodeInput';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
@@ -16,8 +17,6 @@ import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useCountdown } from '@/hooks/useCountdown';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme';
-
-import { CODE_LENGTH, CodeInput } from './CodeInput';
 
 const RESEND_DELAY_SECONDS = 30;
 

@@ -2,16 +2,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LegalLinks } from '@/components/legal/LegalLinks';
+import { AppleSignIn } from '@/components/sign-in/AppleSignIn';
+import { EmailForm } from '@/components/sign-in/EmailForm';
+import { WelcomeIllustration } from '@/components/sign-in/WelcomeIllustration';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { useServices } from '@/services';
 import { BUTTON_HEIGHT, spacing } from '@/theme';
 import { MEDICAL_DISCLAIMER } from '@/utils/disclaimer';
-
-import { AppleSignIn } from './AppleSignIn';
-import { EmailForm } from './EmailForm';
-import { WelcomeIllustration } from './WelcomeIllustration';
 
 /** The height of the headline, the e-mail form, the legal texts and their margins. */
 const FIXED_CONTENT_HEIGHT = 376;

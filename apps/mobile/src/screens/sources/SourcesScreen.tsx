@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCitationsQuery } from '@/api/evidence';
 import type { Citation } from '@/api/generated';
 import { CitationRow } from '@/components/evidence/CitationRow';
+import { MethodSummary } from '@/components/evidence/MethodSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/ListCard';
@@ -14,8 +15,6 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useBottomInset } from '@/components/ui/useBottomInset';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { radius, spacing } from '@/theme';
-
-import { MethodSummary } from './MethodSummary';
 
 export function SourcesScreen() {
   const { data: citations, isError, isPaused, refetch } = useCitationsQuery();

@@ -7,8 +7,7 @@ import { type PhotoSource, useServices } from '@/services';
 const PERMISSION_TEXTS = {
   camera: {
     title: 'Camera access is off',
-    message:
-      'Bellyleaf uses the camera only to photograph your meals. You can allow it in Settings.',
+    message: 'Bellyleaf uses the camera only when you take a photo. You can allow it in Settings.',
   },
   library: {
     title: 'Photo access is off',
