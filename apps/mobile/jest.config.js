@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@shopify',
-  'match-sorter',
   '@open-draft',
   'rettime',
   'until-async',

@@ -36,6 +36,6 @@ test('an expired session returns to Welcome', async () => {
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
 
-test('a launch deletes an export that an earlier run left behind', () => {
+test('a launch deletes the export file of a previous run', () => {
   expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
 });

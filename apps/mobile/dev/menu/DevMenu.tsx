@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
 
+import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { ListCard } from '@/components/ui/ListCard';
 import { useSheet } from '@/components/ui/useSheet';
 import { createStyleHook, MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
 

@@ -6,6 +6,9 @@ import { getTimezoneOffset } from '@/utils/dates';
 import { ApiError, toApiError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+// Exceeds the server's 20 s wait for the database lock. A PUT that timed out earlier could still be
+// committed after the next edit of its resource, and overwrite it.
+const PUT_TIMEOUT_MS = 30_000;
 // Exceeds the server's 30 s model deadline, so that the server's own error arrives first.
 const LONG_TIMEOUT_MS = 60_000;
 const LONG_REQUEST_PATH = /^\/(media|explanations|me\/export|meals\/(analyze|.+\/reanalyze))$/;
@@ -14,7 +17,6 @@ export interface RequestOptions {
   signal?: AbortSignal;
   /** The account that the request is for. Required of work that can outlive a session. */
   userId?: string;
-  timeoutMs?: number;
 }
 
 const httpClient = create();
@@ -31,6 +33,13 @@ export function createAuthorizationHeader(token: string): { Authorization: strin
   return { Authorization: `Bearer ${token}` };
 }
 
+function getTimeoutMs({ url = '', method }: AxiosRequestConfig): number {
+  if (LONG_REQUEST_PATH.test(url)) {
+    return LONG_TIMEOUT_MS;
+  }
+  return method === 'PUT' ? PUT_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
+}
+
 function assertSignedInAs(userId: string): void {
   if (!isSignedInAs(userId)) {
     throw new ApiError({ code: 'account_changed', message: `User ${userId} is not signed in` });
@@ -40,7 +49,7 @@ function assertSignedInAs(userId: string): void {
 /** Sends the request of a generated API function. Rejects with an `ApiError`. */
 export async function sendRequest<ResponseBody>(
   config: AxiosRequestConfig,
-  { signal, userId, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
+  { signal, userId }: RequestOptions = {},
 ): Promise<ResponseBody> {
   if (userId) {
     assertSignedInAs(userId);
@@ -51,7 +60,7 @@ export async function sendRequest<ResponseBody>(
   try {
     const response = await httpClient.request<ResponseBody>({
       signal,
-      timeout: LONG_REQUEST_PATH.test(config.url ?? '') ? LONG_TIMEOUT_MS : timeoutMs,
+      timeout: getTimeoutMs(config),
       ...config,
       headers: {
         ...config.headers,
@@ -63,7 +72,7 @@ export async function sendRequest<ResponseBody>(
     if (session && getSession()) {
       assertSignedInAs(session.user.id);
     }
-    // A captive portal or a maintenance page can answer 200, which must not count as a saved entry.
+    // A captive portal or a maintenance page can return 200, which must not count as a saved entry.
     if (String(response.headers['content-type']).startsWith('text/html') && response.data) {
       throw new ApiError({ code: 'unexpected_response', message: `${config.url} returned HTML` });
     }

@@ -40,7 +40,11 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   model_unreachable: "The AI isn't available right now. Please try again soon.",
 };
 
+export function getErrorCodeMessage(errorCode: string): string {
+  return MESSAGES_BY_CODE[errorCode] ?? DEFAULT_MESSAGE;
+}
+
 /** Returns the text that users see for any thrown value. */
 export function getErrorMessage(error: unknown): string {
-  return (error instanceof ApiError && MESSAGES_BY_CODE[error.code]) || DEFAULT_MESSAGE;
+  return error instanceof ApiError ? getErrorCodeMessage(error.code) : DEFAULT_MESSAGE;
 }

@@ -12,7 +12,7 @@ import { createQueryClient } from './queryClient';
 import { createPersistOptions } from './queryPersistence';
 
 const user = createTestUser();
-// 900 kB in UTF-8, so that the cache has room for one.
+// 900 kB in UTF-8, so that only one fits within the size limit.
 const LARGE_TEXT = '豆'.repeat(300_000);
 
 let queryClient: QueryClient;

@@ -1,7 +1,6 @@
 import { mealResource, useLatestMealsQuery } from '@/api/meals';
 import { overlayMeals } from '@/state/sync-queue/overlay';
-import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
-import type { MealSave } from '@/state/sync-queue/types';
+import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import { type DateRange, getMonthRange } from '@/utils/calendar';
 
 import { useJournalEntries, useJournalEntry } from './useJournalEntries';
@@ -30,12 +29,4 @@ export function useHasMeals(): boolean | undefined {
     return undefined;
   }
   return !snapshot || overlayMeals(snapshot, queueState).length > 0;
-}
-
-function enqueueMealSave(save: MealSave): Promise<void> {
-  return enqueueOperation({ type: 'saveMeal', entryId: save.meal.id, ...save });
-}
-
-export function useSaveMeal() {
-  return enqueueMealSave;
 }

@@ -35,7 +35,7 @@ test('a restart restores the session without a request', async () => {
   expect(getSession()).toEqual(session);
 });
 
-test('a remount in the same process leaves the stored token in place', async () => {
+test('a remount in the same process does not delete the stored token', async () => {
   const deleteToken = jest.spyOn(tokenStorage, 'deleteToken');
 
   await stopApp();

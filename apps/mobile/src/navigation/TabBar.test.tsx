@@ -6,7 +6,7 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
-async function renderTabs(onRecordPress?: () => void) {
+async function renderTabs(onRecordPress = jest.fn()) {
   await renderAsync(
     <NavigationContainer>
       <Tabs.Navigator tabBar={(props) => <TabBar {...props} onRecordPress={onRecordPress} />}>

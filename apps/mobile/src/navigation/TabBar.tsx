@@ -22,7 +22,7 @@ const TAB_ICONS: Partial<Record<string, IconName>> = {
 type TabRoute = BottomTabBarProps['state']['routes'][number];
 
 interface TabBarProps extends BottomTabBarProps {
-  onRecordPress?: () => void;
+  onRecordPress: () => void;
 }
 
 export function TabBar({ state, navigation, onRecordPress }: TabBarProps) {
@@ -55,26 +55,22 @@ export function TabBar({ state, navigation, onRecordPress }: TabBarProps) {
         <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
         <View style={styles.tint} />
       </View>
-      <View
-        role="tablist"
-        style={[StyleSheet.absoluteFill, styles.tabList, onRecordPress && styles.recordButtonGap]}
-      >
+      <View role="tablist" style={[StyleSheet.absoluteFill, styles.tabList]}>
         <View style={styles.tabGroup}>{tabs.slice(0, middleIndex)}</View>
         <View style={styles.tabGroup}>{tabs.slice(middleIndex)}</View>
       </View>
       {/* A tab list may contain only tabs, so the Record button is a sibling drawn over its gap. */}
-      {onRecordPress && (
-        <PressableScale
-          aria-label="Record"
-          onPress={() => {
-            triggerHaptic('selection');
-            onRecordPress();
-          }}
-          style={styles.recordButton}
-        >
-          <Icon name="plus" size={32} color="background" strokeWidth={2} />
-        </PressableScale>
-      )}
+
+      <PressableScale
+        aria-label="Record"
+        onPress={() => {
+          triggerHaptic('selection');
+          onRecordPress();
+        }}
+        style={styles.recordButton}
+      >
+        <Icon name="plus" size={32} color="background" strokeWidth={2} />
+      </PressableScale>
     </View>
   );
 }
@@ -136,8 +132,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     // Without a blur target, BlurView is only translucent on Android, and content shows through.
     backgroundColor: Platform.OS === 'android' ? colors.surface : colors.surfaceTranslucent,
   },
-  tabList: { flexDirection: 'row', paddingHorizontal: 6 },
-  recordButtonGap: { gap: RECORD_BUTTON_SIZE + spacing.md },
+  tabList: { flexDirection: 'row', paddingHorizontal: 6, gap: RECORD_BUTTON_SIZE + spacing.md },
   tabGroup: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   recordButton: {

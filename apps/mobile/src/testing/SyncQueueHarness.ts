@@ -36,11 +36,11 @@ export class SyncQueueHarness {
   readonly store = createStore(() => EMPTY_QUEUE_STATE);
   runner = this.startRunner();
 
-  enqueue(operation: SyncOperation): void {
+  enqueueOperation(operation: SyncOperation): void {
     this.store.setState((state) => addOperation(state, operation));
   }
 
-  discard(entryId: string): void {
+  discardOperation(entryId: string): void {
     this.store.setState((state) => removeOperation(state, entryId));
   }
 
@@ -54,12 +54,12 @@ export class SyncQueueHarness {
     if (save.localPhoto) {
       this.localPhotos.add(save.localPhoto);
     }
-    this.enqueue({ type: 'saveMeal', entryId: save.meal.id, ...save });
+    this.enqueueOperation({ type: 'saveMeal', entryId: save.meal.id, ...save });
   }
 
   saveGutRecord(fields: Partial<GutRecord>): void {
     const { id, localDate, ...request } = createTestGutRecord(fields);
-    this.enqueue({ type: 'saveGutRecord', entryId: id, request });
+    this.enqueueOperation({ type: 'saveGutRecord', entryId: id, request });
   }
 
   getDisplayedMeals() {
@@ -109,7 +109,7 @@ export class SyncQueueHarness {
     await this.failRequest();
   }
 
-  restart(): void {
+  restartApp(): void {
     this.runner.stop();
     this.pendingRequests.length = 0;
     this.store.setState(JSON.parse(JSON.stringify(this.store.getState())));

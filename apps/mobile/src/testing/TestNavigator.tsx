@@ -39,7 +39,7 @@ const STACK_ROUTE_NAMES: RouteName[] = [
   'ModerationQueue',
 ];
 
-/** Stands in for the bottom tab view, which sets state from a timer that a test cannot await. */
+/** Replaces the bottom tab view, which sets state from a timer that a test cannot await. */
 function FocusedTabNavigator({ children }: { children: ReactNode }) {
   const { state, descriptors, NavigationContent } = useNavigationBuilder(TabRouter, { children });
   const focusedRoute = state.routes[state.index]!;

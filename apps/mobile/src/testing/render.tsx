@@ -5,8 +5,8 @@ import type { ElementType, PropsWithChildren, ReactElement, ReactNode } from 're
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from '@/components/ui/ToastHost';
 import type { CurrentUser } from '@/api/generated';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { type AppServices, ServicesContext } from '@/services';
 import { startSession, useSessionStore } from '@/state/sessionStore';
 

@@ -1,10 +1,8 @@
 import dayjs from 'dayjs';
 
-import { addDays } from './dates';
+import { addDays, LOCAL_DATE_FORMAT } from './dates';
 
 export const DAYS_PER_WEEK = 7;
-
-const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Inclusive YYYY-MM-DD dates. */
 export interface DateRange {
@@ -13,7 +11,7 @@ export interface DateRange {
 }
 
 export function addMonths(date: string, monthCount: number): string {
-  return dayjs(date).add(monthCount, 'month').format(DATE_FORMAT);
+  return dayjs(date).add(monthCount, 'month').format(LOCAL_DATE_FORMAT);
 }
 
 export function getEarlierDate(firstDate: string, secondDate: string): string {
@@ -36,8 +34,8 @@ export function getWeekDates(weekStart: string): string[] {
 
 export function getMonthRange(date: string): DateRange {
   return {
-    startDate: dayjs(date).startOf('month').format(DATE_FORMAT),
-    endDate: dayjs(date).endOf('month').format(DATE_FORMAT),
+    startDate: dayjs(date).startOf('month').format(LOCAL_DATE_FORMAT),
+    endDate: dayjs(date).endOf('month').format(LOCAL_DATE_FORMAT),
   };
 }
 

@@ -3,7 +3,7 @@ import utc from 'dayjs/plugin/utc';
 
 extend(utc);
 
-const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 const WALL_CLOCK_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
 
 /** A `Date` or an ISO 8601 string with a UTC offset. */

@@ -1,17 +1,19 @@
-import type { Meal } from '@/api/generated';
+import type { Meal, NutrientRange } from '@/api/generated';
+
+import { formatCount } from './text';
 
 export interface DayTotals {
   mealCount: number;
   /** Null when no meal has a fiber range. */
-  fiber: { min: number; max: number } | null;
+  fiber: NutrientRange | null;
   /** Null when no meal lists its ingredients. */
   plantCount: number | null;
   /** Null when the totals cover every meal in full. */
   coverageNote: string | null;
 }
 
-function sumToOneDecimal(values: number[]): number {
-  return Math.round(values.reduce((sum, value) => sum + value, 0) * 10) / 10;
+function addRanges(first: NutrientRange, second: NutrientRange): NutrientRange {
+  return { min: first.min + second.min, max: first.max + second.max };
 }
 
 function describeCoverage(meals: Meal[]): string | null {
@@ -28,7 +30,7 @@ function describeCoverage(meals: Meal[]): string | null {
     return null;
   }
   return [
-    `Based on ${coveredMeals.length} of ${meals.length} ${meals.length === 1 ? 'meal' : 'meals'}`,
+    `Based on ${coveredMeals.length} of ${formatCount(meals.length, 'meal')}`,
     partialCount > 0 && `${partialCount} only in part`,
     outdatedCount > 0 && `${outdatedCount} may be outdated`,
   ]
@@ -38,14 +40,10 @@ function describeCoverage(meals: Meal[]): string | null {
 
 export function calculateDayTotals(meals: Meal[]): DayTotals {
   const fiberRanges = meals.flatMap((meal) => meal.nutrition?.fiber ?? []);
-  const fiber = {
-    min: sumToOneDecimal(fiberRanges.map(({ min }) => min)),
-    max: sumToOneDecimal(fiberRanges.map(({ max }) => max)),
-  };
   const hasIngredients = meals.some((meal) => meal.ingredients.length > 0);
   return {
     mealCount: meals.length,
-    fiber: fiberRanges.length > 0 ? fiber : null,
+    fiber: fiberRanges.length > 0 ? fiberRanges.reduce(addRanges) : null,
     plantCount: hasIngredients ? new Set(meals.flatMap((meal) => meal.plants)).size : null,
     coverageNote: describeCoverage(meals),
   };

@@ -1,4 +1,4 @@
-import { formatAmount, getDefaultMealType, getMealTitle } from './meals';
+import { formatIngredientAmount, getDefaultMealType, getMealTitle } from './meals';
 
 test.each([
   ['07:30', 'breakfast'],
@@ -22,5 +22,5 @@ test.each([
   [1.5, 'serving', '1.5 servings'],
   [null, 'g', ''],
 ] as const)('the amount %s %s reads "%s"', (amount, unit, expectedText) => {
-  expect(formatAmount({ amount, unit })).toBe(expectedText);
+  expect(formatIngredientAmount({ amount, unit })).toBe(expectedText);
 });

@@ -26,7 +26,10 @@ export function getMealTitle({ dishName, mealType }: Pick<Meal, 'dishName' | 'me
 }
 
 /** Returns "150 g" or "2 pieces", or an empty string for a row without an amount. */
-export function formatAmount({ amount, unit }: Pick<MealIngredient, 'amount' | 'unit'>): string {
+export function formatIngredientAmount({
+  amount,
+  unit,
+}: Pick<MealIngredient, 'amount' | 'unit'>): string {
   if (amount === null) {
     return '';
   }

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errorMessages';
-import { ApiError } from '@/api/errors';
+import { getErrorCodeMessage } from '@/api/errorMessages';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
@@ -19,7 +18,7 @@ interface RejectionPanelProps {
 export function RejectionPanel({ entryId, rejectionCode, onEdit }: RejectionPanelProps) {
   const discardSheet = useSheet();
   const discardDraft = useDiscardDraft();
-  const reason = getErrorMessage(new ApiError({ code: rejectionCode, message: rejectionCode }));
+  const reason = getErrorCodeMessage(rejectionCode);
 
   return (
     <View style={styles.panel}>

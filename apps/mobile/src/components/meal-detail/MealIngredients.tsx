@@ -9,7 +9,7 @@ import { IngredientTile } from '@/components/review/IngredientTile';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { spacing } from '@/theme';
-import { formatAmount } from '@/utils/meals';
+import { formatIngredientAmount } from '@/utils/meals';
 
 export function MealIngredients({ meal }: { meal: Meal }) {
   const [explainedIngredient, setExplainedIngredient] = useState<MealIngredient | null>(null);
@@ -34,7 +34,7 @@ export function MealIngredients({ meal }: { meal: Meal }) {
               </View>
             </View>
             <AppText variant="bodySmallStrong" color="textSecondary" tabular>
-              {formatAmount(ingredient)}
+              {formatIngredientAmount(ingredient)}
             </AppText>
           </View>
         ))}
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, paddingTop: spacing.md },
-  // The margin takes back the padding that gives the button its touch target.
+  // The margin offsets the padding that gives the button its touch target.
   explanationButton: { marginTop: -spacing.md },
 });

@@ -4,13 +4,13 @@ import { useHasEvidence } from '@/api/evidence';
 import type { PostIngredient } from '@/api/generated';
 import { Chip } from '@/components/ui/Chip';
 import { FoodIcon } from '@/components/ui/FoodIcon';
-import { formatAmount } from '@/utils/meals';
+import { formatIngredientAmount } from '@/utils/meals';
 
 const ICON_SIZE = 18;
 const CHIP_GAP = 6;
 
 function formatIngredient(ingredient: PostIngredient): string {
-  return [ingredient.name, formatAmount(ingredient)].filter(Boolean).join(' · ');
+  return [ingredient.name, formatIngredientAmount(ingredient)].filter(Boolean).join(' · ');
 }
 
 interface IngredientChipsProps {

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
+import type { RowValues } from '@/state/meal-drafts/mealForm';
 import { spacing } from '@/theme';
 import { parseAmountInput } from '@/utils/amountInput';
-import { formatAmount } from '@/utils/meals';
-import type { RowValues } from '@/state/meal-drafts/mealForm';
+import { formatIngredientAmount } from '@/utils/meals';
 
 interface AmountMessageProps extends Pick<RowValues, 'amount' | 'unit'> {
   errorMessage: string | undefined;
@@ -27,7 +27,7 @@ export function AmountMessage({ amount, unit, errorMessage, onSelect }: AmountMe
         {parsedAmount.candidates.map((candidate) => (
           <Chip
             key={candidate}
-            label={formatAmount({ amount: candidate, unit })}
+            label={formatIngredientAmount({ amount: candidate, unit })}
             tone="brand"
             onPress={() => onSelect(`${candidate}`)}
           />

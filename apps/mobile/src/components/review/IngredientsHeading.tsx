@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { formatCount } from '@/utils/text';
 
 export function IngredientsHeading({ plantCount }: { plantCount: number }) {
   return (
@@ -9,9 +10,7 @@ export function IngredientsHeading({ plantCount }: { plantCount: number }) {
       <AppText role="heading" variant="heading">
         Ingredients
       </AppText>
-      {plantCount > 0 && (
-        <Badge icon="leaf" label={`${plantCount} ${plantCount === 1 ? 'plant' : 'plants'}`} />
-      )}
+      {plantCount > 0 && <Badge icon="leaf" label={formatCount(plantCount, 'plant')} />}
     </View>
   );
 }

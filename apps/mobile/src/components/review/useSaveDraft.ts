@@ -3,23 +3,24 @@ import { useNavigation } from '@react-navigation/native';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { showErrorToast } from '@/components/ui/toasts';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
-import { useSaveMeal } from '@/hooks/useJournalMeals';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
 import { type MealDraft, NO_NUTRITION } from '@/state/meal-drafts/mealDraft';
+import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 
 import type { MealPreview } from './useMealPreview';
 
 /** Returns a function that queues the meal and leaves the screen, without waiting for the network. */
 export function useSaveDraft(draft: MealDraft, preview: MealPreview, allowRemoval: () => void) {
   const navigation = useNavigation();
-  const saveMeal = useSaveMeal();
   const discardDraft = useDiscardDraft();
   const remainingCount = useRemainingAnalysisCount();
 
   return async function saveDraft({ shouldPost }: { shouldPost: boolean }) {
     const { meal, haveRowsChanged, nutritionStatus } = preview;
     try {
-      await saveMeal({
+      await enqueueOperation({
+        type: 'saveMeal',
+        entryId: meal.id,
         meal: nutritionStatus === 'ready' ? meal : { ...meal, ...NO_NUTRITION },
         localPhoto: draft.localPhoto,
         shouldReanalyze: meal.isNutritionOutdated && haveRowsChanged && remainingCount !== 0,

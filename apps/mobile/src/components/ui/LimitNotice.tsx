@@ -24,8 +24,8 @@ const LIMIT_TEXTS = {
 
 interface LimitNoticeProps {
   limitType: keyof typeof LIMIT_TEXTS;
-  plan: 'free' | 'premium' | undefined;
-  onUpgrade?: () => void;
+  plan: 'free' | 'premium';
+  onUpgrade: () => void;
 }
 
 export function LimitNotice({ limitType, plan, onUpgrade }: LimitNoticeProps) {
@@ -40,7 +40,7 @@ export function LimitNotice({ limitType, plan, onUpgrade }: LimitNoticeProps) {
           <AppText variant="bodySmall">Your limit resets at midnight. {alternative}</AppText>
         </View>
       </View>
-      {plan === 'free' && onUpgrade && (
+      {plan === 'free' && (
         <Button
           label="Get more with Premium"
           icon="sparks"

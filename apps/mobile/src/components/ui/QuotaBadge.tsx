@@ -1,3 +1,5 @@
+import { getRemainingCount } from '@/api/usage';
+
 import { Badge } from './Badge';
 
 interface QuotaBadgeProps {
@@ -9,8 +11,7 @@ interface QuotaBadgeProps {
 export function QuotaBadge({ usage }: QuotaBadgeProps) {
   if (!usage) return null;
 
-  // `usedCount` exceeds `dailyLimit` when Premium expires during the day.
-  const remainingCount = Math.max(usage.dailyLimit - usage.usedCount, 0);
+  const remainingCount = getRemainingCount(usage);
 
   return (
     <Badge

@@ -14,19 +14,10 @@ interface ScreenHeaderProps {
   /** Replaces the title. */
   children?: ReactNode;
   trailing?: ReactNode;
-  /** Replaces `navigation.goBack` as the action of the back or close button. */
-  onBack?: () => void;
 }
 
-export function ScreenHeader({
-  variant = 'back',
-  title,
-  children,
-  trailing,
-  onBack,
-}: ScreenHeaderProps) {
-  const navigation = useNavigation();
-  const goBack = onBack ?? (() => navigation.goBack());
+export function ScreenHeader({ variant = 'back', title, children, trailing }: ScreenHeaderProps) {
+  const { goBack } = useNavigation();
 
   return (
     <View style={styles.header}>

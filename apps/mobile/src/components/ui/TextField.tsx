@@ -8,10 +8,10 @@ import {
 } from 'react-native';
 
 import { createStyleHook, radius, spacing, typography } from '@/theme';
-import { countCharacters } from '@/utils/text';
 
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
+import { CharacterCounter } from './CharacterCounter';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -84,20 +84,6 @@ export function TextField({
         </View>
       )}
     </View>
-  );
-}
-
-function CharacterCounter({ text, maxCharacters }: { text: string; maxCharacters: number }) {
-  const characterCount = countCharacters(text);
-
-  return (
-    <AppText
-      variant="caption"
-      color={characterCount > maxCharacters ? 'error' : 'textTertiary'}
-      tabular
-    >
-      {characterCount}/{maxCharacters}
-    </AppText>
   );
 }
 

@@ -46,13 +46,13 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('a day', () => {
-  test('offers a new account to record its first meal', async () => {
+  test('shows the first-use action to an account without meals', async () => {
     await renderLog();
 
     expect(await screen.findByRole('button', { name: 'Record your first meal' })).toBeOnTheScreen();
   });
 
-  test('does not speak of a first meal when another month has one', async () => {
+  test('omits the first-use text when another month has a meal', async () => {
     mockJournalApi({ meals: [{ ...LUNCH, localDate: '2026-06-01' }] });
 
     await renderLog('2027-01-05');

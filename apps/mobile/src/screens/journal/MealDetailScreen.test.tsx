@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { http, HttpResponse, type JsonBodyType } from 'msw';
+import { http, HttpResponse } from 'msw';
 
 import type { Meal } from '@/api/generated';
 import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import {
   API_URL,
   createTestUsage,
+  mockJson,
   mockServer,
   pressButton,
   renderScreen,
@@ -25,18 +26,14 @@ const OUTDATED_ESTIMATE: Partial<Meal> = {
   isNutritionOutdated: true,
 };
 
-function mockGet(path: string, body: JsonBodyType) {
-  mockServer.use(http.get(`${API_URL}${path}`, () => HttpResponse.json(body)));
-}
-
 function renderMeal(
   fields: Partial<Meal> = {},
   { postId = null as string | null, usedCount = 0 } = {},
 ) {
   mockJournalApi({ meals: [createTestMeal({ id: MEAL_ID, ...fields })] });
   mockServer.use(...catalogHandlers);
-  mockGet('/meals/:id/post', { postId });
-  mockGet('/me/usage', createTestUsage({ analyses: { usedCount, dailyLimit: 5 } }));
+  mockJson('/meals/:id/post', { postId });
+  mockJson('/me/usage', createTestUsage({ analyses: { usedCount, dailyLimit: 5 } }));
   return renderScreen('MealDetail', MealDetailScreen, { params: { mealId: MEAL_ID } });
 }
 
@@ -120,7 +117,7 @@ test('a confirmed deletion is queued', async () => {
   ]);
 });
 
-test('a meal that the server does not have is reported as gone', async () => {
+test('a meal that the server does not have shows the missing-entry state', async () => {
   await renderMeal({ id: 'other-meal' });
 
   expect(await screen.findByText('This entry is gone')).toBeOnTheScreen();

@@ -167,7 +167,7 @@ describe('rows', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  test('a suggestion fills the name and a usual amount', async () => {
+  test('a suggestion fills the name and the weight of one serving', async () => {
     await renderReview(createEmptyDraft());
 
     await userEvent.type(screen.getByLabelText('Name of ingredient 1'), 'spin', { skipBlur: true });
@@ -206,7 +206,7 @@ describe('rows', () => {
 });
 
 describe('leaving', () => {
-  test('an unchanged draft is dropped without a question', async () => {
+  test('an unchanged draft is discarded without confirmation', async () => {
     await renderReview();
 
     await pressButton('Back');

@@ -2,7 +2,7 @@ import { hasErrorCode } from '@/api/errors';
 
 import type { SyncOperation, SyncResult, SyncTransport } from './types';
 
-/** Resolves to null when the server answers with `errorCode`, meaning that the entry is gone. */
+/** Resolves to null when `request` fails with `errorCode`, which means that the entry is deleted. */
 async function resolveNullOnError<Result>(errorCode: string, request: Promise<Result>) {
   try {
     return await request;

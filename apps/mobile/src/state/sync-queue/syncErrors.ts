@@ -27,7 +27,7 @@ export function getChangesAfterError(operation: SyncOperation, error: unknown): 
   return { rejectionCode: isSave ? getRejectionCode(error) : null };
 }
 
-/** A save gets one model call, so a reanalysis that the API has answered is not repeated. */
+/** A save gets one model call, so a reanalysis is not repeated after an API error. */
 export function shouldRetryReanalysis(error: unknown): boolean {
   return hasErrorCode(error, ...CONNECTION_ERROR_CODES, ...SESSION_ERROR_CODES);
 }

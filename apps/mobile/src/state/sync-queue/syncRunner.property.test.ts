@@ -47,7 +47,7 @@ class Simulation {
     for (const record of Object.values(this.expected.gutRecords)) {
       record.mealIds = record.mealIds.filter((mealId) => mealId !== id);
     }
-    this.harness.enqueue({ type: 'deleteMeal', entryId: id });
+    this.harness.enqueueOperation({ type: 'deleteMeal', entryId: id });
   }
 
   saveGutRecord(id: string, note: string) {
@@ -58,11 +58,11 @@ class Simulation {
 
   deleteGutRecord(id: string) {
     delete this.expected.gutRecords[id];
-    this.harness.enqueue({ type: 'deleteGutRecord', entryId: id });
+    this.harness.enqueueOperation({ type: 'deleteGutRecord', entryId: id });
   }
 
   /** Corrects the invalid meals, as a user would, and delivers every remaining request. */
-  async synchronize() {
+  async drainQueue() {
     for (const [id, { dishName }] of Object.entries(this.expected.meals)) {
       if (dishName === TOO_LONG_DISH_NAME) {
         this.saveMeal(id, 'corrected');
@@ -76,15 +76,18 @@ class Simulation {
   }
 
   getDisplayedJournal() {
-    return this.summarize(this.harness.getDisplayedMeals(), this.harness.getDisplayedGutRecords());
+    return this.summarizeJournal(
+      this.harness.getDisplayedMeals(),
+      this.harness.getDisplayedGutRecords(),
+    );
   }
 
   getServerJournal() {
     const { meals, gutRecords } = this.harness.readServer();
-    return this.summarize(meals.results, gutRecords.results);
+    return this.summarizeJournal(meals.results, gutRecords.results);
   }
 
-  private summarize(
+  private summarizeJournal(
     meals: { id: string; dishName: string; photoKey: string | null; localPhoto?: string | null }[],
     gutRecords: GutRecord[],
   ) {
@@ -128,10 +131,10 @@ const STEPS = {
   dropResponse: ({ harness }) => harness.dropResponse(),
   runRetryTimers: () => jest.runOnlyPendingTimers(),
   purgeUnusedPhotos: ({ harness }) => harness.server.purgeUnusedPhotos(),
-  restartBeforeRequestArrives: ({ harness }) => harness.restart(),
+  restartBeforeRequestArrives: ({ harness }) => harness.restartApp(),
   restartBeforeResponseArrives: ({ harness }) => {
     harness.pendingRequests.forEach((request) => request.execute());
-    harness.restart();
+    harness.restartApp();
   },
   startRefetch: (simulation) => {
     simulation.pendingRefetch = simulation.harness.readServer();
@@ -169,7 +172,7 @@ test('the server ends equal to what the user saw, after any sequence of changes 
       // This runs 25,000 times, and Jest's toEqual is several times slower.
       deepStrictEqual(simulation.getDisplayedJournal(), expected);
     }
-    await simulation.synchronize();
+    await simulation.drainQueue();
 
     expect(simulation.getDisplayedJournal()).toEqual(expected);
     expect(simulation.getServerJournal()).toEqual(expected);

@@ -15,7 +15,7 @@ test('a reanalysis after the save clears the outdated mark', async () => {
   expect(harness.getDisplayedMeals()).toMatchObject([{ isNutritionOutdated: false }]);
 });
 
-test('two saves in a row lead to one reanalysis', async () => {
+test('two consecutive saves request one reanalysis', async () => {
   harness.saveMeal({ id: 'meal', isNutritionOutdated: true });
 
   const requestNames = await harness.deliverAllRequests();
@@ -23,7 +23,7 @@ test('two saves in a row lead to one reanalysis', async () => {
   expect(requestNames).toEqual(['saveMeal', 'saveMeal', 'reanalyzeMeal']);
 });
 
-test('a reanalysis in flight holds up no other entry', async () => {
+test('a reanalysis in flight does not block another entry', async () => {
   await harness.deliverRequest();
 
   harness.saveGutRecord({ mealIds: ['meal'] });
@@ -44,7 +44,7 @@ test.each([
   ]);
 });
 
-test('a reanalysis that got no response is retried', async () => {
+test('a reanalysis without a response is retried', async () => {
   await harness.deliverRequest();
 
   await harness.failRequest();
@@ -53,10 +53,10 @@ test('a reanalysis that got no response is retried', async () => {
   expect(harness.getPendingRequestNames()).toEqual(['reanalyzeMeal']);
 });
 
-test('a late reanalysis response does not bring back a deleted meal', async () => {
+test('a late reanalysis response does not restore a deleted meal', async () => {
   await harness.deliverRequest();
   const deliverReanalysisResponse = harness.pendingRequests.shift()?.execute();
-  harness.enqueue({ type: 'deleteMeal', entryId: 'meal' });
+  harness.enqueueOperation({ type: 'deleteMeal', entryId: 'meal' });
   await harness.deliverAllRequests();
 
   deliverReanalysisResponse?.();

@@ -31,7 +31,7 @@ describe('order', () => {
     expect(harness.getPendingRequestNames()).toEqual([]);
   });
 
-  test('a server error on one entry holds up no unrelated entry', async () => {
+  test('a server error on one entry does not block an unrelated entry', async () => {
     harness.saveMeal({});
     harness.saveGutRecord({});
 
@@ -89,7 +89,7 @@ describe('retries', () => {
     expect(await harness.deliverAllRequests()).toEqual(['uploadPhoto']);
   });
 
-  test('an edit does not bring back a meal that another device deleted', async () => {
+  test('an edit does not restore a meal that another device deleted', async () => {
     harness.saveMeal({ id: 'meal' });
     await harness.deliverAllRequests();
     harness.server.deleteEntry('meal');
@@ -147,7 +147,7 @@ describe('rejections', () => {
     expect(harness.getPendingRequestNames()).toEqual([]);
   });
 
-  test('a rejected meal does not hold up the record that links it', () => {
+  test('a rejected meal does not block the record that links it', () => {
     expect(harness.server.gutRecords.has('record')).toBe(true);
   });
 
@@ -159,7 +159,7 @@ describe('rejections', () => {
   });
 
   test('discarding a rejected new entry removes it', async () => {
-    harness.discard('meal');
+    harness.discardOperation('meal');
 
     expect(harness.getDisplayedMeals()).toEqual([]);
   });
@@ -168,7 +168,7 @@ describe('rejections', () => {
     harness.saveGutRecord({ id: 'record', note: 'Rejected edit' });
     await harness.failRequest(VALIDATION_ERROR);
 
-    harness.discard('record');
+    harness.discardOperation('record');
 
     expect(harness.getDisplayedGutRecords()).toMatchObject([{ note: null, syncStatus: 'synced' }]);
   });

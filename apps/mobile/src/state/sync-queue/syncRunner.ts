@@ -18,7 +18,7 @@ interface SyncRunnerOptions {
   transport: SyncTransport;
   /** Called when no operation refers to the file at `photoPath` any more. */
   onPhotoReleased(photoPath: string): void;
-  /** Called when the server has given its final answer to `operation`. */
+  /** Called after the response that removes `operation` from the queue. */
   onOperationSettled(operation: SyncOperation): void;
 }
 
