@@ -1,4 +1,5 @@
-import { expect, getButton, restartApp, test } from './support';
+import { expect, getButton, test } from './support';
+import { openSettings } from './support/settings';
 import { submitProfile } from './support/signIn';
 
 test("a first Apple sign-in prefills Profile setup with Apple's name", async ({
@@ -16,9 +17,9 @@ test('a second Apple sign-in opens the same account', async ({ page, openApp }) 
   await openApp();
   await getButton(page, 'Continue with Apple').click();
   await submitProfile(page);
-  await page.getByRole('tab', { name: 'Profile' }).waitFor();
-  await page.evaluate(() => localStorage.removeItem('session-token'));
-  await restartApp(page);
+  await openSettings(page);
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Yes, sign out').click();
 
   await getButton(page, 'Continue with Apple').click();
 
