@@ -1,17 +1,31 @@
 import os
+from typing import IO, Any
 
+import django
 from channels.routing import ProtocolTypeRouter
-from django.core.asgi import get_asgi_application
+from django.core.handlers.asgi import ASGIHandler, ASGIRequest
+from django.http import HttpResponseBadRequest, HttpResponseBase
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 
+class HttpHandler(ASGIHandler):
+    def create_request(
+        self, scope: Any, body_file: IO[bytes]
+    ) -> tuple[ASGIRequest, None] | tuple[None, HttpResponseBase]:
+        try:
+            return super().create_request(scope, body_file)
+        except ValueError:
+            # Django does not catch its own error for a malformed parameter of Content-Type.
+            return None, HttpResponseBadRequest()
+
+
 def create_application() -> ProtocolTypeRouter:
-    http_application = get_asgi_application()
-    # The consumer imports models, which `get_asgi_application` must load first.
+    django.setup(set_prefix=False)
+    # The consumer imports models, which `django.setup` must load first.
     from bellyleaf.realtime.consumers import EventConsumer
 
-    return ProtocolTypeRouter({"http": http_application, "websocket": EventConsumer.as_asgi()})
+    return ProtocolTypeRouter({"http": HttpHandler(), "websocket": EventConsumer.as_asgi()})
 
 
 application = create_application()

@@ -3,7 +3,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
 from bellyleaf.account_data.export import encode_export
@@ -14,11 +13,12 @@ from bellyleaf.account_data.serializers import (
 from bellyleaf.account_data.services import delete_account
 from bellyleaf.accounts.authentication import get_request_user
 from bellyleaf.common.serializers import validate_input
+from bellyleaf.common.throttling import HourlyRateThrottle
 
 
 class AccountExportView(APIView):
     # The default throttle class exempts GET.
-    throttle_classes = (ScopedRateThrottle,)
+    throttle_classes = (HourlyRateThrottle,)
     throttle_scope = "exports"
 
     @extend_schema(operation_id="exportAccount", responses=AccountExportSerializer)

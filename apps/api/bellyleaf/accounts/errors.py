@@ -27,6 +27,12 @@ class AppleUnavailableError(ApiError):
     default_code = "apple_unavailable"
 
 
+class AccountDeletedError(ApiError):
+    status_code = status.HTTP_409_CONFLICT
+    default_code = "account_deleted"
+    default_detail = "The account was deleted during sign-in. The next sign-in creates a new one."
+
+
 class HandleTakenError(ApiError):
     status_code = status.HTTP_409_CONFLICT
     default_code = "handle_taken"

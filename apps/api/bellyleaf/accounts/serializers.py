@@ -26,13 +26,24 @@ class CodeField(serializers.RegexField):
         return "".join(super().to_internal_value(data).split())
 
 
+def require_plain_address(email: str) -> None:
+    """Django's validator accepts forms that its SMTP backend rewrites or fails to encode."""
+    local_part, _, domain = email.rpartition("@")
+    if not local_part.isascii() or '"' in local_part or "=?" in local_part:
+        raise serializers.ValidationError("The local part must be unquoted, unencoded ASCII.")
+    try:
+        domain.encode("idna")
+    except UnicodeError as error:
+        raise serializers.ValidationError("The domain must be valid in IDNA.") from error
+
+
 def require_acceptance(is_accepted: bool) -> None:
     if not is_accepted:
         raise serializers.ValidationError("disclaimerAccepted must be true.")
 
 
 class EmailCodeRequestSerializer(CamelCaseSerializer):
-    email = LowercaseEmailField(max_length=MAX_EMAIL_LENGTH)
+    email = LowercaseEmailField(max_length=MAX_EMAIL_LENGTH, validators=[require_plain_address])
 
 
 class EmailCodeVerificationSerializer(EmailCodeRequestSerializer):

@@ -2,6 +2,7 @@
 
 import secrets
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused, SMTPResponseException
 
 from django.core.mail import send_mail
 from django.db import transaction
@@ -32,8 +33,7 @@ def send_sign_in_code(email: str) -> None:
         send_mail("Your Bellyleaf sign-in code", message, from_email=None, recipient_list=[email])
     except OSError as error:
         sign_in_code.delete()
-        # An SMTP error's own text can contain the recipient's address.
-        raise EmailDeliveryError(f"SMTP delivery failed with {type(error).__name__}.") from None
+        raise EmailDeliveryError(f"SMTP delivery failed with {_describe_error(error)}.") from None
 
 
 def verify_sign_in_code(email: str, code: str) -> User:
@@ -73,6 +73,17 @@ def _register_attempt(sign_in_code: SignInCode) -> bool:
         attempt_count__lt=MAX_ATTEMPT_COUNT,
     ).update(attempt_count=F("attempt_count") + 1)
     return updated_count == 1
+
+
+def _describe_error(error: OSError) -> str:
+    """Omit the error's own text, which can contain the recipient's address."""
+    type_name = type(error).__name__
+    if isinstance(error, SMTPRecipientsRefused):
+        [(smtp_status, _)] = error.recipients.values()
+        return f"{type_name} (status {smtp_status})"
+    if isinstance(error, SMTPResponseException):
+        return f"{type_name} (status {error.smtp_code})"
+    return type_name
 
 
 def _hash_code(email: str, code: str) -> str:

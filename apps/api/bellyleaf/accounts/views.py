@@ -1,3 +1,4 @@
+from django.db import IntegrityError
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.permissions import IsAuthenticated
@@ -7,6 +8,7 @@ from rest_framework.views import APIView
 
 from bellyleaf.accounts.apple.sign_in import sign_in_with_apple
 from bellyleaf.accounts.authentication import get_request_session, get_request_user
+from bellyleaf.accounts.errors import AccountDeletedError
 from bellyleaf.accounts.models import Session, User
 from bellyleaf.accounts.serializers import (
     AppleSignInInputSerializer,
@@ -30,6 +32,12 @@ def create_sign_in_response(user: User) -> Response:
 
 class SignInView(PublicView):
     throttle_scope = "sign_in"
+
+    def handle_exception(self, exc: Exception) -> Response:
+        if isinstance(exc, IntegrityError):
+            # The purge removed the user between its lookup and the creation of its session.
+            exc = AccountDeletedError()
+        return super().handle_exception(exc)
 
 
 class SetupView(APIView):

@@ -1,14 +1,21 @@
 """Renders every error as `{code, message, fieldErrors?, limitType?}`."""
 
+import logging
 from collections.abc import Iterator
 from typing import Any
 
+from django.contrib.auth import get_user_model
+from django.core.exceptions import ObjectDoesNotExist
+from django.db import DatabaseError
 from django.http import HttpRequest, JsonResponse
 from rest_framework import exceptions, status
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
 from bellyleaf.common.errors import ApiError, RateLimitedError
+
+logger = logging.getLogger(__name__)
 
 # A missing object and one that the caller may not see must give identical bodies.
 NOT_FOUND_BODY = {"code": "not_found", "message": "The resource does not exist."}
@@ -20,6 +27,13 @@ ERROR_CODE_BY_STATUS: dict[int, str] = {
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
+    is_orm_error = isinstance(exception, DatabaseError | ObjectDoesNotExist)
+    if is_orm_error and _is_caller_deleted(context["request"]):
+        exception = exceptions.NotAuthenticated("The account was deleted during the request.")
+    if isinstance(exception, ApiError) and status.is_server_error(exception.status_code):
+        # Django logs only the status and path of a handled error.
+        logger.error("%s: %s", exception.default_code, exception)
+
     response = exception_handler(exception, context)
     if response is not None:
         response.data = _build_error_body(exception, response.status_code)
@@ -38,6 +52,12 @@ def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse
 def handle_server_error(request: HttpRequest) -> JsonResponse:
     body = {"code": "server_error", "message": "The server raised an unhandled exception."}
     return JsonResponse(body, status=status.HTTP_500_INTERNAL_SERVER_ERROR)
+
+
+def _is_caller_deleted(request: Request) -> bool:
+    """The purge can remove the caller's rows after authentication, between any two queries."""
+    active_users = get_user_model().objects.filter(deleted_at=None)
+    return request.user.is_authenticated and not active_users.contains(request.user)
 
 
 def _build_error_body(exception: Exception, status_code: int) -> dict[str, Any]:

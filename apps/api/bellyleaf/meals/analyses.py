@@ -23,11 +23,20 @@ from bellyleaf.quotas.services import commit_reservation, reserve_usage
 
 LOCK_DURATION = timedelta(seconds=settings.MODEL_TIMEOUT_SECONDS + 10)
 POLL_INTERVAL_SECONDS = 0.2
+RESULT_FIELDS = [
+    "dish_name",
+    "ingredients",
+    "ingredients_digest",
+    "nutrition",
+    "nutrition_coverage",
+    "finished_at",
+]
 
 
 def analyze_photo(user: User, photo_key: UUID, timezone_offset: int) -> Analysis:
-    photo = get_owned_photo(user, photo_key)
-    analysis, _ = user.analyses.get_or_create(photo=photo)
+    with transaction.atomic():
+        photo = get_owned_photo(user, photo_key)
+        analysis, _ = user.analyses.get_or_create(photo=photo)
     _complete_analysis(analysis, lambda: estimate_photo(read_photo(photo)), timezone_offset)
     return analysis
 
@@ -61,7 +70,8 @@ def store_result(analysis: Analysis, result: AnalysisResult) -> None:
     analysis.nutrition = result.totals.nutrition
     analysis.nutrition_coverage = result.totals.nutrition_coverage
     analysis.finished_at = timezone.now()
-    analysis.save()
+    # A full save would restore the reference to a photo that was deleted during the model call.
+    analysis.save(update_fields=RESULT_FIELDS)
 
 
 def _complete_analysis(

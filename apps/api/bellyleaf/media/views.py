@@ -4,7 +4,6 @@ from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.parsers import MultiPartParser
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -12,6 +11,7 @@ from rest_framework.response import Response
 from bellyleaf.accounts.authentication import get_request_user
 from bellyleaf.accounts.views import SetupView
 from bellyleaf.common.serializers import validate_input
+from bellyleaf.media.parsers import PhotoUploadParser
 from bellyleaf.media.selectors import get_visible_photo
 from bellyleaf.media.serializers import (
     PhotoQuerySerializer,
@@ -26,7 +26,7 @@ PHOTO_HEADERS = {"Cache-Control": "private, max-age=2592000, immutable", "Vary":
 
 
 class PhotoUploadView(SetupView):
-    parser_classes = (MultiPartParser,)
+    parser_classes = (PhotoUploadParser,)
     throttle_scope = "uploads"
 
     @extend_schema(

@@ -22,11 +22,12 @@ def render_photo_sizes(file: IO[bytes]) -> dict[PhotoSize, bytes]:
         raise PhotoTooLargeError(f"file must be at most {MAX_PHOTO_BYTES} bytes.")
     try:
         image = _convert_to_srgb(_decode_upright_image(content))
+        return {size: _encode_jpeg(image, pixels) for size, pixels in LONG_SIDE_PIXELS.items()}
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(f"file must have at most {MAX_PIXEL_COUNT} pixels.") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # For damaged metadata, Pillow raises many built-in exception types.
         raise InvalidPhotoError from error
-    return {size: _encode_jpeg(image, pixels) for size, pixels in LONG_SIDE_PIXELS.items()}
 
 
 def _decode_upright_image(content: bytes) -> Image.Image:

@@ -66,6 +66,7 @@ def build_post(meal: MealLog, *, caption: str, visibility: str) -> Post:
     )
 
 
+@transaction.atomic
 def delete_post(author: User, post_id: UUID) -> None:
     get_object_or_404(Post, id=post_id, author=author).delete()
 
@@ -88,6 +89,7 @@ def create_comment(author: User, post_id: UUID, body: str) -> Comment:
     return comment
 
 
+@transaction.atomic
 def delete_comment(author: User, comment_id: UUID) -> None:
     get_object_or_404(Comment, id=comment_id, author=author).delete()
 

@@ -44,7 +44,8 @@ def get_offset_minutes(instant: datetime) -> int:
 def _get_or_create_analysis(user: User, meal: SampleMeal) -> Analysis:
     if analysis := user.analyses.filter(dish_name=meal.dish_name).first():
         return analysis
-    analysis = Analysis(user=user, photo=store_photo(user.id, BytesIO(get_sample_jpeg(meal.slug))))
+    photo = store_photo(user.id, BytesIO(get_sample_jpeg(meal.slug)))
+    analysis = Analysis.objects.create(user=user, photo=photo)
     estimate = MealEstimate.model_validate(build_sample_estimate(meal))
     store_result(analysis, build_photo_result(estimate))
     return analysis
