@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.backends.base.base import BaseDatabaseWrapper
-from django.db.models import Expression, UUIDField, Value
+from django.db.models import Expression, UUIDField
 from django.db.models.sql.compiler import SQLCompiler
 
 _bound_viewer_id: ContextVar[UUID] = ContextVar("bound_viewer_id")
@@ -21,7 +21,7 @@ class ViewerId(Expression):
         super().__init__(output_field=UUIDField())
 
     def as_sql(self, compiler: SQLCompiler, connection: BaseDatabaseWrapper) -> tuple[str, Any]:
-        return compiler.compile(Value(_bound_viewer_id.get(), self.output_field))
+        return "%s", [self.output_field.get_db_prep_value(_bound_viewer_id.get(), connection)]
 
 
 @contextmanager

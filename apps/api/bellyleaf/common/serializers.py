@@ -1,4 +1,5 @@
 from datetime import UTC, date, datetime
+from functools import cache
 from typing import Any
 
 from django.core.validators import MaxValueValidator, MinValueValidator
@@ -12,6 +13,9 @@ MAX_ENTRY_TIME = datetime(2100, 1, 1, tzinfo=UTC)
 MAX_DATE_RANGE_DAYS = 366
 MAX_SEARCH_LENGTH = 100
 
+# `get_fields` runs on each request, and `to_camel` applies several regular expressions.
+_to_camel_case = cache(to_camel)
+
 
 class CamelCaseSerializer(serializers.Serializer[Any]):
     """Exposes snake_case fields under camelCase names.
@@ -22,7 +26,7 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         renamed_fields = {}
         for name, field in super().get_fields().items():
-            camel_case_name = to_camel(name)
+            camel_case_name = _to_camel_case(name)
             if isinstance(field, serializers.SerializerMethodField):
                 field.method_name = field.method_name or f"get_{name}"
             elif camel_case_name != name:
