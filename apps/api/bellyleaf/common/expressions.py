@@ -5,10 +5,20 @@ from typing import Any
 from uuid import UUID
 
 from django.db.backends.base.base import BaseDatabaseWrapper
-from django.db.models import Expression, UUIDField
+from django.db.models import Expression, Func, UUIDField
+from django.db.models.functions import JSONArray
 from django.db.models.sql.compiler import SQLCompiler
 
 _bound_viewer_id: ContextVar[UUID] = ContextVar("bound_viewer_id")
+
+
+class LockFreeJSONArray(JSONArray):
+    """`JSONArray` tests each new SQLite connection for JSON support, under the write lock."""
+
+    def as_sqlite(
+        self, compiler: SQLCompiler, connection: BaseDatabaseWrapper, **extra_context: Any
+    ) -> tuple[str, Any]:
+        return Func.as_sql(self, compiler, connection, **extra_context)
 
 
 class ViewerId(Expression):

@@ -7,9 +7,8 @@ from functools import cache
 from typing import Any
 
 from django.db.models import Count, Expression, OuterRef, Q, QuerySet, Subquery
-from django.db.models.functions import JSONArray
 
-from bellyleaf.common.expressions import ViewerId
+from bellyleaf.common.expressions import LockFreeJSONArray, ViewerId
 from bellyleaf.posts.models import Post, ReactionKind
 from bellyleaf.posts.selectors import ViewerScope, get_content_status
 from bellyleaf.relationships.selectors import BLOCKED_USER_IDS
@@ -56,7 +55,7 @@ def _build_post_rows() -> QuerySet[Post, Any]:
     The cache holds no rows and no viewer: the queryset is never evaluated, only copied.
     """
     scope = ViewerScope(ViewerId(), BLOCKED_USER_IDS)
-    reaction_counts = JSONArray(
+    reaction_counts = LockFreeJSONArray(
         Count("user", filter=Q(kind=ReactionKind.SAVE)),
         Count("user", filter=Q(kind=ReactionKind.WANT)),
         Count("user", filter=Q(kind=ReactionKind.SAVE, user=scope.viewer_id)),
