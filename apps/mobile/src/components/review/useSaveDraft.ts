@@ -4,6 +4,7 @@ import { triggerHaptic } from '@/components/ui/haptics';
 import { showErrorToast } from '@/components/ui/toasts';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
+import { useReturnToLog } from '@/hooks/useReturnToLog';
 import { type MealDraft, NO_NUTRITION } from '@/state/meal-drafts/mealDraft';
 import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 
@@ -12,6 +13,7 @@ import type { MealPreview } from './useMealPreview';
 /** Returns a function that queues the meal and leaves the screen, without waiting for the network. */
 export function useSaveDraft(draft: MealDraft, preview: MealPreview, allowRemoval: () => void) {
   const navigation = useNavigation();
+  const returnToLog = useReturnToLog();
   const discardDraft = useDiscardDraft();
   const remainingCount = useRemainingAnalysisCount();
 
@@ -32,7 +34,7 @@ export function useSaveDraft(draft: MealDraft, preview: MealPreview, allowRemova
 
     triggerHaptic('success');
     allowRemoval();
-    navigation.navigate('Tabs', { screen: 'Log', params: { date: meal.localDate } }, { pop: true });
+    returnToLog(meal.localDate);
     if (shouldPost) {
       navigation.navigate('ComposePost', { mealId: meal.id });
     }

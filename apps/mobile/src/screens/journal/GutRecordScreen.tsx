@@ -2,33 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import type { GutRecordInput } from '@/api/generated';
 import { GutRecordForm } from '@/components/gut/GutRecordForm';
 import { PastEntries } from '@/components/gut/PastEntries';
 import { EntryPlaceholder } from '@/components/log/EntryPlaceholder';
 import { useEntryDeletion } from '@/hooks/useEntryDeletion';
 import { useJournalGutRecord } from '@/hooks/useJournalGutRecords';
+import { useReturnToLog } from '@/hooks/useReturnToLog';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { createEntryTime, toLocalDate } from '@/utils/dates';
 import { createEmptyFormValues, toFormValues } from '@/utils/gutRecordForm';
 
 function NewGutRecord({ date }: { date?: string }) {
-  const navigation = useNavigation();
+  const returnToLog = useReturnToLog();
   // The identifier is fixed for the screen, so that a double tap on Save makes one record.
   const [recordId] = useState(randomUUID);
   const [defaultValues] = useState(() => createEmptyFormValues(createEntryTime(date)));
-
-  function openLog({ recordedAt, timezoneOffset }: GutRecordInput) {
-    const params = { date: toLocalDate(recordedAt, timezoneOffset) };
-    navigation.navigate('Tabs', { screen: 'Log', params }, { pop: true });
-  }
 
   return (
     <GutRecordForm
       title="How's your gut?"
       recordId={recordId}
       defaultValues={defaultValues}
-      onSaved={openLog}
+      onSaved={(record) => returnToLog(toLocalDate(record.recordedAt, record.timezoneOffset))}
     >
       <PastEntries />
     </GutRecordForm>
