@@ -11,6 +11,15 @@ export const OFFLINE_FAILURE: AnalysisFailure = {
   message: 'Your photo is kept. Save the meal by hand now and analyze it later.',
 };
 
+/** The failures that a retry with the same photo is likely to repeat. */
+export const PHOTO_FAILURE_CODES = [
+  'no_food',
+  'model_refused',
+  'photo_file_missing',
+  'photo_invalid',
+  'photo_too_large',
+];
+
 const FAILURES_BY_CODE: Record<string, AnalysisFailure> = {
   model_timeout: {
     title: 'That took too long',

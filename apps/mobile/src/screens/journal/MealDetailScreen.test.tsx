@@ -76,6 +76,15 @@ test('Analyze photo is disabled without quota', async () => {
   expect(screen.getByRole('button', { name: 'Analyze photo' })).toBeDisabled();
 });
 
+test('an estimate that was already charged can be used without quota', async () => {
+  const meal = { ...UNANALYZED_PHOTO, aiStatus: 'done' as const };
+  const { getCurrentRoute } = await renderMeal(meal, { usedCount: 5 });
+
+  await pressButton('Use the AI estimate');
+
+  expect(getCurrentRoute()?.name).toBe('Analyzing');
+});
+
 test('Update removes the outdated mark', async () => {
   await renderMeal(OUTDATED_ESTIMATE);
 

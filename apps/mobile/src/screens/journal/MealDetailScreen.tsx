@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryPlaceholder } from '@/components/log/EntryPlaceholder';
 import { RejectionPanel } from '@/components/log/RejectionPanel';
-import { AnalysisButton } from '@/components/meal/AnalysisButton';
 import { NutritionCard } from '@/components/meal/NutritionCard';
 import { DeleteMealButton } from '@/components/meal-detail/DeleteMealButton';
 import { MealActions } from '@/components/meal-detail/MealActions';
 import { MealHero } from '@/components/meal-detail/MealHero';
 import { MealIngredients } from '@/components/meal-detail/MealIngredients';
 import { UpdateNutritionButton } from '@/components/meal-detail/UpdateNutritionButton';
+import { PhotoAnalysisButton } from '@/components/meal/PhotoAnalysisButton';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +21,7 @@ import { useToday } from '@/hooks/useToday';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 import { formatEntryTime } from '@/utils/dateFormat';
-import { canAnalyzePhoto, getMealTitle, MEAL_TYPE_LABELS } from '@/utils/meals';
+import { getMealTitle, MEAL_TYPE_LABELS } from '@/utils/meals';
 
 export function MealDetailScreen({ route }: RootStackScreenProps<'MealDetail'>) {
   const today = useToday();
@@ -88,9 +88,7 @@ export function MealDetailScreen({ route }: RootStackScreenProps<'MealDetail'>) 
           )}
         </View>
       </View>
-      {canAnalyzePhoto(meal) && (
-        <AnalysisButton label="Analyze photo" onPress={() => analyzeMealPhoto(meal)} />
-      )}
+      <PhotoAnalysisButton meal={meal} onPress={() => analyzeMealPhoto(meal)} />
       <NutritionCard
         nutrition={meal.nutrition}
         coverage={meal.nutritionCoverage}

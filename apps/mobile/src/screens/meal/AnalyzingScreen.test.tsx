@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { getDraft } from '@/state/meal-drafts/mealDraftStore';
 import { API_URL, mockServer, pressButton } from '@/testing';
+import { catalogHandlers } from '@/testing/catalogFixtures';
 import {
   createTestAnalysis,
   createEmptyDraft,
@@ -35,6 +36,7 @@ beforeEach(() => {
   handleUpload.mockReset().mockImplementation(() => HttpResponse.json({ photoKey: 'key-1' }));
   handleAnalysis.mockReset().mockImplementation(() => HttpResponse.json(createTestAnalysis()));
   mockServer.use(
+    ...catalogHandlers,
     http.post(`${API_URL}/media`, handleUpload),
     http.post(`${API_URL}/meals/analyze`, handleAnalysis),
   );
@@ -74,6 +76,28 @@ test.each([
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('ReviewMeal'));
   expect(handleUpload).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('after no_food, another photo is uploaded and analyzed', async () => {
+  failNextAnalysis('no_food');
+  const { getCurrentRoute } = await renderDraftScreen(AnalyzingScreen, draft);
+
+  await pressButton('Try another photo');
+  await pressButton('Take a photo');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('ReviewMeal'));
+  expect(handleUpload).toHaveBeenCalledTimes(2);
+});
+
+test('a result does not replace a screen that was opened during the analysis', async () => {
+  const completeAnalysis = deferNextAnalysis();
+  const { navigationRef, getCurrentRoute } = await renderDraftScreen(AnalyzingScreen, draft);
+  await act(async () => navigationRef.navigate('PostDetail'));
+
+  completeAnalysis();
+
+  await waitFor(() => expect(getDraft(mealId)?.hasUnsavedChanges).toBe(true));
+  expect(getCurrentRoute()?.name).toBe('PostDetail');
 });
 
 test('Manual entry after a failed upload keeps the photo', async () => {

@@ -1,13 +1,20 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@/api/account';
 import { hasErrorCode } from '@/api/errors';
+import { useIngredientCatalog } from '@/api/ingredients';
 import { AnalysisFailureMessage } from '@/components/analysis/AnalysisFailureMessage';
-import { getAnalysisFailure, OFFLINE_FAILURE } from '@/components/analysis/analysisFailures';
+import {
+  getAnalysisFailure,
+  OFFLINE_FAILURE,
+  PHOTO_FAILURE_CODES,
+} from '@/components/analysis/analysisFailures';
 import { AnalysisProgress } from '@/components/analysis/AnalysisProgress';
 import { ScanLine } from '@/components/analysis/ScanLine';
 import { Photo } from '@/components/photo/Photo';
+import { PhotoButton } from '@/components/review/PhotoButton';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { triggerHaptic } from '@/components/ui/haptics';
@@ -18,19 +25,27 @@ import { useDraftAnalysis } from '@/hooks/useDraftAnalysis';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import type { RootStackScreenProps } from '@/navigation/types';
-import { applyAnalysis } from '@/state/meal-drafts/mealDraft';
+import { applyAnalysis, type MealDraft } from '@/state/meal-drafts/mealDraft';
 import { updateDraft, useDraft } from '@/state/meal-drafts/mealDraftStore';
 import { radius, spacing } from '@/theme';
 
 const MUTATION_CALLBACKS = { onError: () => triggerHaptic('error') };
 
-export function AnalyzingScreen({ navigation, route }: RootStackScreenProps<'Analyzing'>) {
-  const { mealId } = route.params;
-  const draft = useDraft(mealId);
-  const analysis = draft?.analysis;
+export function AnalyzingScreen({ route }: RootStackScreenProps<'Analyzing'>) {
+  const draft = useDraft(route.params.mealId);
+
+  // The key starts a new analysis for another meal or photo.
+  return draft && <DraftAnalysis key={`${draft.baseMeal.id}/${draft.localPhoto}`} draft={draft} />;
+}
+
+function DraftAnalysis({ draft: { baseMeal, localPhoto, analysis } }: { draft: MealDraft }) {
+  const mealId = baseMeal.id;
+  const navigation = useNavigation<RootStackScreenProps<'Analyzing'>['navigation']>();
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const openPaywall = useOpenPaywall();
   const { plan } = useCurrentUser();
+  const { data: foods } = useIngredientCatalog();
   const { mutate: analyzePhoto, error } = useDraftAnalysis(mealId);
   const isAtLimit = hasErrorCode(error, 'quota_exceeded');
 
@@ -39,12 +54,13 @@ export function AnalyzingScreen({ navigation, route }: RootStackScreenProps<'Ana
   }, [analyzePhoto]);
 
   useEffect(() => {
-    if (analysis) {
+    // `replace` acts on the top screen, which a post link can make another one.
+    if (analysis && isFocused) {
       triggerHaptic('success');
-      updateDraft(mealId, (currentDraft) => applyAnalysis(currentDraft, analysis));
+      updateDraft(mealId, (currentDraft) => applyAnalysis(currentDraft, analysis, foods));
       navigation.replace('ReviewMeal', { mealId });
     }
-  }, [analysis, mealId, navigation]);
+  }, [analysis, foods, isFocused, mealId, navigation]);
 
   function retryAnalysis() {
     analyzePhoto(undefined, MUTATION_CALLBACKS);
@@ -88,14 +104,17 @@ export function AnalyzingScreen({ navigation, route }: RootStackScreenProps<'Ana
     >
       <View style={styles.photoFrame}>
         <Photo
-          photoKey={draft?.baseMeal.photoKey}
-          photoPath={draft?.localPhoto}
+          photoKey={baseMeal.photoKey}
+          photoPath={localPhoto}
           accessibilityLabel="Your meal photo"
           style={StyleSheet.absoluteFill}
         />
         {!error && <ScanLine />}
+        {hasErrorCode(error, ...PHOTO_FAILURE_CODES) && (
+          <PhotoButton mealId={mealId} action="replace" />
+        )}
       </View>
-      {!error && <AnalysisProgress isUploaded={Boolean(draft?.baseMeal.photoKey)} />}
+      {!error && <AnalysisProgress isUploaded={baseMeal.photoKey !== null} />}
       {error && !isAtLimit && (
         <AnalysisFailureMessage {...(isOnline ? getAnalysisFailure(error) : OFFLINE_FAILURE)} />
       )}
@@ -116,6 +135,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 140,
     maxHeight: 440,
+    alignItems: 'flex-end',
+    padding: spacing.md,
     overflow: 'hidden',
     borderRadius: radius.photo,
   },

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnalysisButton } from '@/components/meal/AnalysisButton';
+import { PhotoAnalysisButton } from '@/components/meal/PhotoAnalysisButton';
 import { DraftNutrition } from '@/components/review/DraftNutrition';
 import { IngredientList } from '@/components/review/IngredientList';
 import { IngredientsHeading } from '@/components/review/IngredientsHeading';
@@ -24,7 +24,6 @@ import type { MealDraft } from '@/state/meal-drafts/mealDraft';
 import { updateDraft, useDraft } from '@/state/meal-drafts/mealDraftStore';
 import { spacing } from '@/theme';
 import { hasLowConfidence } from '@/utils/ingredientRows';
-import { canAnalyzePhoto } from '@/utils/meals';
 
 /** Reviews an estimate, and is also the form for manual entry and for editing a meal. */
 export function ReviewMealScreen({ route }: RootStackScreenProps<'ReviewMeal'>) {
@@ -95,19 +94,11 @@ function DraftForm({ draft }: { draft: MealDraft }) {
       <ReviewHeader meal={meal} localPhoto={draft.localPhoto} />
       <View style={styles.content}>
         <MealFields form={form} onNameFocus={closeSuggestions} />
-        {draft.analysis ? (
-          <Button
-            label="Use the AI estimate"
-            icon="sparks"
-            variant="secondary"
-            color="brand"
-            onPress={analyzePhoto}
-          />
-        ) : (
-          canAnalyzePhoto({ ...meal, localPhoto: draft.localPhoto }) && (
-            <AnalysisButton label="Analyze photo" onPress={analyzePhoto} />
-          )
-        )}
+        <PhotoAnalysisButton
+          meal={{ ...meal, localPhoto: draft.localPhoto }}
+          hasLocalAnalysis={draft.analysis !== null}
+          onPress={analyzePhoto}
+        />
         {meal.source === 'ai' && <DraftNutrition preview={preview} />}
         <IngredientsHeading plantCount={meal.plants.length} />
         <IngredientList
