@@ -21,6 +21,13 @@ export function findRowByName<Row extends { name: string }>(rows: readonly Row[]
   return rows.find((row) => normalizeName(row.name) === normalizeName(name));
 }
 
+/** Returns whether one of `rows` has the given name, or another name of the same catalog food. */
+export function includesFood(rows: MealIngredient[], { name, ingredientKey }: MealIngredient) {
+  const hasSameKey =
+    ingredientKey !== null && rows.some((row) => row.ingredientKey === ingredientKey);
+  return hasSameKey || findRowByName(rows, name) !== undefined;
+}
+
 /** Matches whole names and aliases only. The server also resolves plurals and modifiers. */
 export function findFoodByName(foods: readonly Food[], name: string): Food | undefined {
   const normalizedName = normalizeName(name);

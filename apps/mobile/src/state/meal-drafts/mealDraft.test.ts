@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { createTestFood } from '@/testing/catalogFixtures';
 import {
   createAiIngredient,
   createAiMeal,
@@ -56,6 +57,16 @@ describe('applyAnalysis', () => {
       dishName: 'Picnic',
       ingredients: [{ name: 'Chickpeas', amount: '150' }, { name: 'Spinach' }],
     });
+  });
+
+  test('does not add a food that the user entered under another name', () => {
+    const foods = [createTestFood('Chickpeas', { aliases: ['garbanzo beans'] })];
+    const draft = createEmptyDraft();
+    draft.values.ingredients = [{ name: 'Garbanzo beans', amount: '150', unit: 'g' }];
+
+    const { values } = applyAnalysis(draft, createTestAnalysis(), foods);
+
+    expect(values.ingredients.map((row) => row.name)).toEqual(['Garbanzo beans', 'Spinach']);
   });
 
   test('replaces the estimate of an earlier photo', () => {

@@ -1,12 +1,18 @@
 import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 
-import type { Analysis, Meal } from '@/api/generated';
+import type { Analysis, Food, Meal } from '@/api/generated';
 import { createEntryTime, type EntryTime, getTimezoneOffset, toLocalDate } from '@/utils/dates';
-import { findRowByName } from '@/utils/ingredientRows';
+import { findRowByName, includesFood, resolveRow } from '@/utils/ingredientRows';
 import { getDefaultMealType } from '@/utils/meals';
 
-import { MAX_INGREDIENT_COUNT, type MealFormValues, toFormValues, toRowValues } from './mealForm';
+import {
+  MAX_INGREDIENT_COUNT,
+  type MealFormValues,
+  parseRows,
+  toFormValues,
+  toRowValues,
+} from './mealForm';
 
 export const NO_NUTRITION = {
   nutrition: null,
@@ -77,12 +83,15 @@ export function createDraft(baseMeal: Meal, overrides: Partial<MealDraft> = {}):
 }
 
 /** Fills the draft from `analysis`. Text that the user entered takes precedence and stays. */
-export function applyAnalysis(draft: MealDraft, analysis: Analysis): MealDraft {
+export function applyAnalysis(draft: MealDraft, analysis: Analysis, foods: Food[] = []): MealDraft {
   const { baseMeal, values } = draft;
   const userRows = values.ingredients.filter(
     (row) => row.name.trim() !== '' && !findRowByName(baseMeal.ingredients, row.name)?.aiSuggested,
   );
-  const estimatedRows = analysis.ingredients.filter((row) => !findRowByName(userRows, row.name));
+  const userIngredients = parseRows(userRows).map((row) =>
+    resolveRow(row, baseMeal.ingredients, foods),
+  );
+  const estimatedRows = analysis.ingredients.filter((row) => !includesFood(userIngredients, row));
   const hasEstimatedName =
     baseMeal.source === 'ai' && !baseMeal.editedAfterAi && values.dishName === baseMeal.dishName;
   const userDishName = hasEstimatedName ? '' : values.dishName.trim();
