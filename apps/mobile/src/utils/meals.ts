@@ -1,4 +1,4 @@
-import type { Meal, MealIngredient, MealType } from '@/api/generated';
+import type { Meal, MealIngredient, MealType, Unit } from '@/api/generated';
 
 import { type EntryTime, toWallClock } from './dates';
 
@@ -25,6 +25,10 @@ export function getMealTitle({ dishName, mealType }: Pick<Meal, 'dishName' | 'me
   return dishName.trim() || MEAL_TYPE_LABELS[mealType];
 }
 
+export function isCountUnit(unit: Unit): boolean {
+  return unit === 'piece' || unit === 'serving';
+}
+
 /** Returns "150 g" or "2 pieces", or an empty string for a row without an amount. */
 export function formatIngredientAmount({
   amount,
@@ -33,7 +37,7 @@ export function formatIngredientAmount({
   if (amount === null) {
     return '';
   }
-  const isPlural = amount !== 1 && (unit === 'piece' || unit === 'serving');
+  const isPlural = amount !== 1 && isCountUnit(unit);
   return `${amount} ${unit}${isPlural ? 's' : ''}`;
 }
 

@@ -13,6 +13,7 @@ export const profileSchema = z.object({
   handle: z
     .string()
     .trim()
+    .overwrite((handle) => handle.replace(/^@/, ''))
     .regex(/^[A-Za-z0-9_]*$/, 'Use only letters A–Z, digits and underscores.')
     .min(MIN_HANDLE_LENGTH, HANDLE_LENGTH_MESSAGE)
     .max(MAX_HANDLE_LENGTH, HANDLE_LENGTH_MESSAGE),

@@ -1,13 +1,15 @@
+import { useRef } from 'react';
 import { type Control, useController, type UseFormSetFocus } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { MealIngredient } from '@/api/generated';
+import type { MealIngredient, Unit } from '@/api/generated';
 import { ExplanationButton } from '@/components/evidence/ExplanationButton';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheet } from '@/components/ui/useSheet';
 import type { MealFormValues } from '@/state/meal-drafts/mealForm';
 import { spacing } from '@/theme';
+import { isCountUnit } from '@/utils/meals';
 
 import { AmountField } from './AmountField';
 import { AmountMessage } from './AmountMessage';
@@ -42,6 +44,7 @@ export function IngredientRowFields({
   const { width, fontScale } = useWindowDimensions();
   const isSingleLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH;
   const unitSheet = useSheet();
+  const isAmountTypedRef = useRef(false);
   const {
     field: { ref: nameRef, ...name },
     fieldState: { error: nameError },
@@ -54,6 +57,19 @@ export function IngredientRowFields({
   const ingredient = useResolvedIngredient(name.value, baseRows);
   const rowLabel = ingredient.name || `ingredient ${index + 1}`;
 
+  function changeAmount(text: string) {
+    isAmountTypedRef.current = true;
+    amount.onChange(text);
+  }
+
+  function changeUnit(newUnit: Unit) {
+    // A prefilled 180 g must not become 180 pieces. An amount that the user typed stays.
+    if (!isAmountTypedRef.current && isCountUnit(newUnit) !== isCountUnit(unit.value)) {
+      amount.onChange(isCountUnit(newUnit) ? '1' : '');
+    }
+    unit.onChange(newUnit);
+  }
+
   const amountField = (
     <AmountField
       ref={amountRef}
@@ -61,7 +77,7 @@ export function IngredientRowFields({
       value={amount.value}
       unit={unit.value}
       isInvalid={amountError !== undefined}
-      onChangeText={amount.onChange}
+      onChangeText={changeAmount}
       onFocus={() => onActiveRowChange(null)}
       onBlur={amount.onBlur}
       onUnitPress={unitSheet.open}
@@ -119,7 +135,7 @@ export function IngredientRowFields({
         errorMessage={amountError?.message}
         onSelect={amount.onChange}
       />
-      <UnitSheet {...unitSheet.props} value={unit.value} onChange={unit.onChange} />
+      <UnitSheet {...unitSheet.props} value={unit.value} onChange={changeUnit} />
     </View>
   );
 }

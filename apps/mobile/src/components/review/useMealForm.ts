@@ -9,13 +9,19 @@ import { hasPhoto } from '@/utils/meals';
 
 /** Returns a form that starts from the draft's values and writes each change back to it. */
 export function useMealForm({ baseMeal, localPhoto, values }: MealDraft) {
-  const schema = createMealSchema(hasPhoto({ ...baseMeal, localPhoto }));
+  const hasIngredient = values.ingredients.some((row) => row.name.trim() !== '');
+  const isNameRequired = !hasIngredient && !hasPhoto({ ...baseMeal, localPhoto });
   const form = useForm<MealFormValues>({
     defaultValues: values,
-    resolver: zodResolver(schema, undefined, { raw: true }),
+    resolver: zodResolver(createMealSchema(isNameRequired), undefined, { raw: true }),
     mode: 'onTouched',
   });
-  const { subscribe } = form;
+  const { getFieldState, subscribe, trigger } = form;
+
+  // react-hook-form validates only the field that changed, which would leave the name's error.
+  useEffect(() => {
+    if (!isNameRequired && getFieldState('dishName').invalid) void trigger('dishName');
+  }, [getFieldState, isNameRequired, trigger]);
 
   useEffect(
     () =>

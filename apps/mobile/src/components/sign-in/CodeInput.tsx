@@ -2,6 +2,7 @@ import type { RefObject } from 'react';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { createStyleHook, radius, spacing, typography, useTheme } from '@/theme';
+import { toAsciiDigits } from '@/utils/text';
 
 export const CODE_LENGTH = 6;
 
@@ -28,7 +29,7 @@ export function CodeInput({ inputRef, invalid, onChange }: CodeInputProps) {
         style: styles.input,
         // By default OtpInput truncates and rejects a pasted code that contains whitespace.
         maxLength: undefined,
-        onChangeText: (text) => inputRef.current?.setValue(text.replace(/\D/g, '')),
+        onChangeText: (text) => inputRef.current?.setValue(toAsciiDigits(text).replace(/\D/g, '')),
       }}
       theme={{
         containerStyle: styles.container,

@@ -71,6 +71,16 @@ describe('saving', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/Add a name, a photo or/);
   });
 
+  test("an ingredient clears the empty meal's error", async () => {
+    await renderReview(createEmptyDraft());
+    await pressButton('Save');
+    await screen.findByRole('alert');
+
+    await replaceText('Name of ingredient 1', 'Spinach');
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+  });
+
   test('a changed photo replaces the uploaded one', async () => {
     await renderReview();
 
@@ -183,6 +193,25 @@ describe('rows', () => {
     await pressButton('Servings');
 
     expect(await screen.findByLabelText('Unit of Chickpeas: serving')).toBeOnTheScreen();
+  });
+
+  test('a prefilled weight becomes one piece when the unit changes', async () => {
+    await renderReview();
+
+    await pressButton('Unit of Chickpeas: g');
+    await pressButton('Pieces');
+
+    expect(await screen.findByLabelText('Amount of Chickpeas')).toHaveDisplayValue('1');
+  });
+
+  test('a typed amount stays when the unit changes', async () => {
+    await renderReview();
+    await replaceText('Amount of Chickpeas', '30');
+
+    await pressButton('Unit of Chickpeas: g');
+    await pressButton('Pieces');
+
+    expect(await screen.findByLabelText('Amount of Chickpeas')).toHaveDisplayValue('30');
   });
 
   test('closing an explanation keeps unsaved edits', async () => {

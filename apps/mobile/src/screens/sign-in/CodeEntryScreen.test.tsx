@@ -45,10 +45,13 @@ test('the last digit submits the code and starts the session', async () => {
   await waitFor(() => expect(getSession()?.token).toBe(TEST_TOKEN));
 });
 
-test('whitespace in a pasted code is ignored', async () => {
+test.each([
+  ['whitespace', ' 123 456\n'],
+  ['Arabic digits', '١٢٣٤٥٦'],
+])('a code with %s is accepted', async (_description, code) => {
   await renderCodeEntry();
 
-  await pasteCode(' 123 456\n');
+  await pasteCode(code);
 
   await waitFor(() => expect(getSession()?.token).toBe(TEST_TOKEN));
 });

@@ -60,6 +60,14 @@ test('a valid form completes the setup', async () => {
   );
 });
 
+test('a leading @ is removed from the handle', async () => {
+  await renderFilledForm({ handle: '@sam_eats' });
+
+  await pressButton('Start my journal');
+
+  await waitFor(() => expect(getSession()?.user.handle).toBe('sam_eats'));
+});
+
 test('the disclaimer must be accepted', async () => {
   await renderFilledForm({ acceptDisclaimer: false });
 

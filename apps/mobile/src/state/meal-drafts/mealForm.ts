@@ -50,11 +50,11 @@ export type RowValues = MealFormValues['ingredients'][number];
 
 export const EMPTY_ROW_VALUES: RowValues = { name: '', amount: '', unit: 'g' };
 
-export function createMealSchema(hasPhoto: boolean) {
-  return mealSchema.refine(
-    (meal) => hasPhoto || meal.dishName !== '' || meal.ingredients.some((row) => row.name !== ''),
-    { path: ['dishName'], message: 'Add a name, a photo or an ingredient.' },
-  );
+export function createMealSchema(isNameRequired: boolean) {
+  return mealSchema.refine((meal) => !isNameRequired || meal.dishName !== '', {
+    path: ['dishName'],
+    message: 'Add a name, a photo or an ingredient.',
+  });
 }
 
 /** Omits unnamed rows, and reads an amount that is not valid yet as no amount. */
