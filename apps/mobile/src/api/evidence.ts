@@ -1,8 +1,8 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { createExplanation, getEvidenceIngredientKeys, listCitations } from './generated';
 import { referenceDataOptions } from './ingredients';
-import { usageQueryKey } from './usage';
+import { refreshUsage } from './usage';
 
 export function useEvidenceKeysQuery() {
   return useQuery({
@@ -28,18 +28,11 @@ export function useCitationsQuery() {
 
 /** Sends one request per mount. The request can use quota, so it is never retried automatically. */
 export function useExplanationQuery(ingredientKey: string) {
-  const queryClient = useQueryClient();
-
-  async function refreshUsage() {
-    // Invalidation alone reuses a first load that is still in flight, which has the earlier count.
-    await queryClient.cancelQueries({ queryKey: usageQueryKey });
-    await queryClient.invalidateQueries({ queryKey: usageQueryKey });
-  }
-
   return useQuery({
     queryKey: ['explanation', ingredientKey],
     // The request has no abort signal: the server charges it even if the sheet closes first.
-    queryFn: () => createExplanation({ ingredientKey }).finally(() => void refreshUsage()),
+    queryFn: ({ client }) =>
+      createExplanation({ ingredientKey }).finally(() => void refreshUsage(client)),
     staleTime: Infinity,
     gcTime: 0,
     retry: false,

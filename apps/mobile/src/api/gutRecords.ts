@@ -12,7 +12,7 @@ export const gutRecordResource: JournalResource<GutRecord> = {
 
 export function useGutRecordHistoryQuery() {
   return useInfiniteQuery({
-    queryKey: [...gutRecordResource.queryKey, 'history'],
+    queryKey: [...gutRecordResource.queryKey, 'list', 'history'],
     queryFn: ({ pageParam, signal }) =>
       fetchSnapshot(() => listGutRecords({ cursor: pageParam }, { signal })),
     ...cursorPagination,

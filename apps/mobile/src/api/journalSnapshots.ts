@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   type QueryClient,
   useQueries,
   useQuery,
@@ -54,7 +55,7 @@ function combineMonthQueries<Entry>(queries: UseQueryResult<Snapshot<Entry>>[]) 
 export function useMonthSnapshots<Entry>(resource: JournalResource<Entry>, months: DateRange[]) {
   return useQueries({
     queries: months.map((month) => ({
-      queryKey: [...resource.queryKey, 'month', month.startDate],
+      queryKey: [...resource.queryKey, 'list', month.startDate],
       queryFn: ({ signal }: { signal: AbortSignal }): Promise<Snapshot<Entry>> =>
         fetchSnapshot(() => fetchAllPages(resource, month, signal)),
       meta: { persistence: 'priority' as const },
@@ -63,15 +64,18 @@ export function useMonthSnapshots<Entry>(resource: JournalResource<Entry>, month
   });
 }
 
-function findMonthSnapshot<Entry extends { id: string }>(
+function findCachedSnapshot<Entry extends { id: string }>(
   queryClient: QueryClient,
   resource: JournalResource<Entry>,
   entryId: string,
 ): Snapshot<Entry> | undefined {
   return queryClient
-    .getQueriesData<Snapshot<Entry>>({ queryKey: [...resource.queryKey, 'month'] })
-    .map(([, snapshot]) => snapshot)
-    .find((snapshot) => snapshot?.results.some((entry) => entry.id === entryId));
+    .getQueriesData<Snapshot<Entry> | InfiniteData<Snapshot<Entry>>>({
+      queryKey: [...resource.queryKey, 'list'],
+    })
+    .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
+    .filter((snapshot) => snapshot.results.some((entry) => entry.id === entryId))
+    .sort((first, second) => second.sequence - first.sequence)[0];
 }
 
 async function fetchAsList<Entry>(request: Promise<Entry>): Promise<{ results: Entry[] }> {
@@ -85,7 +89,7 @@ async function fetchAsList<Entry>(request: Promise<Entry>): Promise<{ results: E
   }
 }
 
-/** Until its own response arrives, the snapshot is that of the cached month with the entry. */
+/** Until its own response arrives, the snapshot is that of the newest cached list with the entry. */
 export function useEntrySnapshot<Entry extends { id: string }>(
   resource: JournalResource<Entry>,
   entryId: string,
@@ -99,5 +103,5 @@ export function useEntrySnapshot<Entry extends { id: string }>(
     gcTime: 0,
     meta: { persistence: 'never' },
   });
-  return { snapshot: query.data ?? findMonthSnapshot(queryClient, resource, entryId), query };
+  return { snapshot: query.data ?? findCachedSnapshot(queryClient, resource, entryId), query };
 }

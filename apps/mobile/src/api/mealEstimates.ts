@@ -2,18 +2,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { IngredientRow } from '@/utils/ingredientRows';
 
-import { calculateNutrition, listFrequentMeals } from './generated';
-import { mealResource } from './meals';
+import { calculateNutrition } from './generated';
 
 export const ESTIMATE_DEBOUNCE_MS = 350;
-
-export function useFrequentMealsQuery() {
-  return useQuery({
-    queryKey: [...mealResource.queryKey, 'frequent'],
-    queryFn: async ({ signal }) => (await listFrequentMeals({ signal })).results,
-    meta: { persistence: 'priority' },
-  });
-}
 
 /** Resolves `rows` and sums their ranges from the catalog, without AI or quota. */
 export function useCatalogEstimateQuery(rows: IngredientRow[]) {

@@ -1,8 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getMeal, listMeals, type Meal, reanalyzeMeal } from './generated';
+import { getMeal, listFrequentMeals, listMeals, type Meal, reanalyzeMeal } from './generated';
 import { fetchSnapshot, type JournalResource } from './journalSnapshots';
-import { usageQueryKey } from './usage';
+import { reportKeys } from './reports';
+import { refreshUsage } from './usage';
 
 export const mealResource: JournalResource<Meal> = {
   queryKey: ['meals'],
@@ -19,6 +20,14 @@ export function useLatestMealsQuery({ enabled }: { enabled: boolean }) {
   });
 }
 
+export function useFrequentMealsQuery() {
+  return useQuery({
+    queryKey: [...mealResource.queryKey, 'frequent'],
+    queryFn: ({ signal }) => fetchSnapshot(() => listFrequentMeals({ signal })),
+    meta: { persistence: 'priority' },
+  });
+}
+
 /** For an explicit Update, whose failure the user must see. A save queues its own reanalysis. */
 export function useReanalyzeMeal(mealId: string) {
   const queryClient = useQueryClient();
@@ -27,7 +36,8 @@ export function useReanalyzeMeal(mealId: string) {
     onSettled: () =>
       Promise.all([
         queryClient.invalidateQueries({ queryKey: mealResource.queryKey }),
-        queryClient.invalidateQueries({ queryKey: usageQueryKey }),
+        queryClient.invalidateQueries({ queryKey: reportKeys.all }),
+        refreshUsage(queryClient),
       ]),
   });
 }

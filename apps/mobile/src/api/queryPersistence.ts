@@ -18,7 +18,7 @@ declare module '@tanstack/react-query' {
 }
 
 /** Increment when a cached response changes shape. Caches of other versions are discarded. */
-const CACHE_FORMAT_VERSION = '1';
+const CACHE_FORMAT_VERSION = '2';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage row of 2 MB or more.
 const MAX_CACHE_BYTES = 1_500_000;

@@ -1,11 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 
 import { useToday } from '@/hooks/useToday';
 
 import { getPlans, getUsage, type Usage } from './generated';
 
-/** Invalidate this key after a request that uses quota or changes the plan. */
 export const usageQueryKey = ['usage'];
+
+/** Call it after a request that uses quota or changes the plan. */
+export async function refreshUsage(queryClient: QueryClient): Promise<void> {
+  // Invalidation alone reuses a first load that is still in flight, which has the earlier count.
+  await queryClient.cancelQueries({ queryKey: usageQueryKey });
+  await queryClient.invalidateQueries({ queryKey: usageQueryKey });
+}
 
 export function useUsageQuery() {
   // Quotas reset at local midnight, so the counts of an earlier day must not be shown.

@@ -5,7 +5,7 @@ import { hasErrorCode } from '@/api/errors';
 import { analyzePhoto } from '@/api/generated';
 import { mealResource } from '@/api/meals';
 import { uploadLocalPhoto } from '@/api/photos';
-import { usageQueryKey } from '@/api/usage';
+import { refreshUsage } from '@/api/usage';
 import { type PhotoFileService, useServices } from '@/services';
 import type { MealDraft } from '@/state/meal-drafts/mealDraft';
 import { getDraft, updateDraft } from '@/state/meal-drafts/mealDraftStore';
@@ -67,7 +67,7 @@ export function useDraftAnalysis(mealId: string) {
     scope: { id: `analysis/${mealId}` },
     mutationFn: () => analyzeDraft(mealId, photoFiles, userId),
     onSettled: () => {
-      void queryClient.invalidateQueries({ queryKey: usageQueryKey });
+      void refreshUsage(queryClient);
       void queryClient.invalidateQueries({ queryKey: mealResource.queryKey });
     },
   });

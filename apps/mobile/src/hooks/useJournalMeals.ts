@@ -1,6 +1,7 @@
-import { mealResource, useLatestMealsQuery } from '@/api/meals';
+import { mealResource, useFrequentMealsQuery, useLatestMealsQuery } from '@/api/meals';
 import { overlayMeals } from '@/state/sync-queue/overlay';
 import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { type DateRange, getMonthRange } from '@/utils/calendar';
 
 import { useJournalEntries, useJournalEntry } from './useJournalEntries';
@@ -29,4 +30,16 @@ export function useHasMeals(): boolean | undefined {
     return undefined;
   }
   return !snapshot || overlayMeals(snapshot, queueState).length > 0;
+}
+
+/** Returns the meals for "Log again", with their unsynced edits and deletions applied. */
+export function useFrequentMeals(): JournalMeal[] {
+  const { data: snapshot } = useFrequentMealsQuery();
+  const queueState = useSyncQueueStore();
+
+  if (!snapshot) {
+    return [];
+  }
+  const frequentIds = snapshot.results.map((meal) => meal.id);
+  return overlayMeals(snapshot, queueState).filter((meal) => frequentIds.includes(meal.id));
 }

@@ -22,10 +22,9 @@ export function WeekPager(calendar: CalendarProps) {
   const listRef = useRef<FlatList<string>>(null);
 
   const currentWeekStart = getWeekStart(today, firstWeekday);
-  const selectedIndex = countWeeksBetween(
-    getWeekStart(selectedDate, firstWeekday),
-    currentWeekStart,
-  );
+  const selectedWeekStart = getWeekStart(selectedDate, firstWeekday);
+  // After travel to the west, `selectedDate` can be in the week after the current one.
+  const selectedIndex = Math.max(countWeeksBetween(selectedWeekStart, currentWeekStart), 0);
   // The list never shrinks: the native view would clamp its offset and report that as a swipe.
   const minPageCount = selectedIndex + EARLIER_PAGE_COUNT;
   const [pageCount, setPageCount] = useState(minPageCount);

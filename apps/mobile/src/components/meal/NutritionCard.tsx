@@ -27,7 +27,7 @@ interface NutritionCardProps {
   coverage: NutritionCoverage;
   isOutdated?: boolean;
   /** Explains why `nutrition` is null. */
-  emptyMessage?: string;
+  emptyMessage: string;
   /** Rendered at the end of the card. */
   children?: ReactNode;
 }
@@ -36,7 +36,7 @@ export function NutritionCard({
   nutrition,
   coverage,
   isOutdated = false,
-  emptyMessage = 'Add ingredients with their amounts.',
+  emptyMessage,
   children,
 }: NutritionCardProps) {
   const navigation = useNavigation();

@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import type { Meal } from '@/api/generated';
 import { MealImage } from '@/components/meal/MealImage';
 import { AppText } from '@/components/ui/AppText';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { JournalMeal } from '@/state/sync-queue/types';
 import { radius, spacing } from '@/theme';
+import { getMealTitle } from '@/utils/meals';
 
 interface FrequentMealsProps {
-  meals: Meal[];
-  onSelect: (meal: Meal) => void;
+  meals: JournalMeal[];
+  onSelect: (meal: JournalMeal) => void;
 }
 
 export function FrequentMeals({ meals, onSelect }: FrequentMealsProps) {
@@ -28,18 +29,19 @@ export function FrequentMeals({ meals, onSelect }: FrequentMealsProps) {
         {meals.map((meal) => (
           <PressableScale
             key={meal.id}
-            aria-label={`Log ${meal.dishName} again`}
+            aria-label={`Log ${getMealTitle(meal)} again`}
             onPress={() => onSelect(meal)}
             style={styles.tile}
           >
             <MealImage
               photoKey={meal.photoKey}
+              localPhoto={meal.localPhoto}
               icons={meal.ingredients.map((row) => row.icon)}
               size="thumbnail"
               style={styles.image}
             />
             <AppText variant="chip" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-              {meal.dishName}
+              {getMealTitle(meal)}
             </AppText>
           </PressableScale>
         ))}

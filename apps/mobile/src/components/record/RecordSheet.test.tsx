@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { AppServices } from '@/services';
 import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
 import { openRecordSheet } from '@/state/recordSheetStore';
+import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 import { createFakeServices, pressButton, renderWithProviders, setOnline } from '@/testing';
 import { createAiMeal, createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
 
@@ -120,6 +121,15 @@ test('Log again opens a copy with the photo, source and ranges of the original',
   const draft = await findOpenedDraft();
   expect(draft?.baseMeal).toMatchObject({ photoKey, source, nutrition });
   expect(draft?.baseMeal.id).not.toBe(id);
+});
+
+test('Log again omits a meal whose deletion is queued', async () => {
+  await renderOpenSheet();
+  await screen.findByText('Log again');
+
+  await act(() => enqueueOperation({ type: 'deleteMeal', entryId: createAiMeal().id }));
+
+  expect(screen.queryByText('Log again')).not.toBeOnTheScreen();
 });
 
 test('starting another meal keeps an unfinished draft', async () => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useFrequentMealsQuery } from '@/api/mealEstimates';
 import { PhotoPermissionSheet } from '@/components/photo/PhotoPermissionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListCard } from '@/components/ui/ListCard';
@@ -12,6 +11,7 @@ import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import { useSheet } from '@/components/ui/useSheet';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useFrequentMeals } from '@/hooks/useJournalMeals';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
 import { type PickedPhoto, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
@@ -36,7 +36,7 @@ export function RecordSheet() {
   const isOnline = useIsOnline();
   const isAtLimit = useRemainingAnalysisCount() === 0;
   const canAnalyze = isOnline && !isAtLimit;
-  const { data: frequentMeals = [] } = useFrequentMealsQuery();
+  const frequentMeals = useFrequentMeals();
   const { openDraft, startManualMeal, startPhotoMeal, logMealAgain } = useStartMealDraft();
   const discardDraft = useDiscardDraft();
   const openPaywall = useOpenPaywall();

@@ -6,12 +6,13 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { type MealDraft, NO_NUTRITION, toMealTimeFields } from '@/state/meal-drafts/mealDraft';
 import { parseRows } from '@/state/meal-drafts/mealForm';
 import { getDistinctPlants, haveSameRows, resolveRow } from '@/utils/ingredientRows';
+import type { NutritionStatus } from '@/utils/nutrition';
 
 export interface MealPreview {
   meal: Meal;
   haveRowsChanged: boolean;
   /** While `loading`, `meal` has the ranges of the rows as they were before the last keystrokes. */
-  nutritionStatus: 'ready' | 'loading' | 'unavailable';
+  nutritionStatus: NutritionStatus;
 }
 
 /** Returns the meal that the draft describes, as far as the phone can tell before it is saved. */
@@ -25,10 +26,7 @@ export function useMealPreview({ baseMeal, values }: MealDraft): MealPreview {
   const haveRowsChanged = !haveSameRows(rows, baseMeal.ingredients);
   const usesAiRanges = baseMeal.source === 'ai' && rows.length > 0;
 
-  function selectRanges(): [
-    Omit<NutritionEstimate, 'ingredients'>,
-    MealPreview['nutritionStatus'],
-  ] {
+  function selectRanges(): [Omit<NutritionEstimate, 'ingredients'>, NutritionStatus] {
     if (rows.length === 0) return [NO_NUTRITION, 'ready'];
     if (usesAiRanges || (!haveRowsChanged && baseMeal.nutrition)) return [baseMeal, 'ready'];
     if (estimate && haveSameRows(rows, estimate.ingredients)) return [estimate, 'ready'];

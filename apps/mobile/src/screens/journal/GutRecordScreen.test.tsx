@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import dayjs from 'dayjs';
 
 import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
-import { pressControl, renderScreen } from '@/testing';
+import { pressButton, pressControl, renderScreen, setOnline } from '@/testing';
 import { createTestGutRecord } from '@/testing/gutRecordFixtures';
 import { createTestMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';
@@ -30,7 +30,7 @@ describe('a new record', () => {
     await renderGutRecord();
 
     await pressControl('radio', 'None');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(getQueuedOperations()).toMatchObject([{ request: { bloating: 0, comfort: null } }]);
   });
@@ -38,7 +38,7 @@ describe('a new record', () => {
   test('needs at least one value', async () => {
     await renderGutRecord();
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/at least one value/);
     expect(getQueuedOperations()).toEqual([]);
@@ -57,7 +57,7 @@ describe('a new record', () => {
     await renderGutRecord();
 
     await userEvent.paste(screen.getByLabelText('Note'), 'x'.repeat(301));
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByText('Use 300 characters or fewer.')).toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ describe('a new record', () => {
     const { getCurrentRoute } = await renderGutRecord({ date: '2026-07-15' });
 
     await pressControl('radio', 'Good');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'Log', params: { date: '2026-07-15' } });
   });
@@ -103,7 +103,7 @@ describe('a new record', () => {
 
     await pressControl('radio', 'Good');
     await pressControl('checkbox', /Soup/);
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(getQueuedOperations()).toMatchObject([{ request: { mealIds: [meal.id] } }]);
   });
@@ -112,7 +112,7 @@ describe('a new record', () => {
     await renderGutRecord();
 
     await pressControl('radio', 'Good');
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -127,16 +127,26 @@ describe('a past record', () => {
   test('opens from the list of past entries', async () => {
     const { getCurrentRoute } = await renderGutRecord();
 
-    await pressControl('button', /Feeling good/);
+    await pressButton(/Feeling good/);
 
     expect(getCurrentRoute()?.params).toEqual({ recordId: record.id });
+  });
+
+  test('opens offline from the list of past entries', async () => {
+    await renderGutRecord();
+    await screen.findByText('Feeling good');
+    setOnline(false);
+
+    await pressButton(/Feeling good/);
+
+    expect(await screen.findByRole('button', { name: 'Delete record' })).toBeOnTheScreen();
   });
 
   test('is saved without a cleared value', async () => {
     await renderGutRecord({ recordId: record.id });
 
-    await pressControl('button', 'Clear stool form');
-    await pressControl('button', 'Save');
+    await pressButton('Clear stool form');
+    await pressButton('Save');
 
     expect(getQueuedOperations()).toMatchObject([{ request: { comfort: 4, stoolForm: null } }]);
   });
@@ -145,7 +155,7 @@ describe('a past record', () => {
     await renderGutRecord({ recordId: record.id });
 
     await pressControl('radio', 'Great');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(getQueuedOperations()).toMatchObject([{ request: berlinTime }]);
   });
@@ -153,8 +163,8 @@ describe('a past record', () => {
   test('is deleted after a confirmation', async () => {
     await renderGutRecord({ recordId: record.id });
 
-    await pressControl('button', 'Delete record');
-    await pressControl('button', 'Delete');
+    await pressButton('Delete record');
+    await pressButton('Delete');
 
     await waitFor(() =>
       expect(getQueuedOperations()).toEqual([{ type: 'deleteGutRecord', entryId: record.id }]),

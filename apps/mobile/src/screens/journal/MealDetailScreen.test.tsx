@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import type { Meal } from '@/api/generated';
-import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import {
   API_URL,
   createTestUsage,
@@ -104,6 +104,19 @@ test('a failed Update shows its reason', async () => {
   await pressButton('Update');
 
   expect(await screen.findByText(/The AI took too long/)).toBeOnTheScreen();
+});
+
+test('an unsynced meal with amounts says that its ranges follow the sync', async () => {
+  await renderMeal();
+  const save = {
+    meal: createTestMeal({ id: MEAL_ID, nutrition: null }),
+    localPhoto: null,
+    shouldReanalyze: false,
+  };
+
+  await act(() => enqueueOperation({ type: 'saveMeal', entryId: MEAL_ID, ...save }));
+
+  expect(await screen.findByText(/once the meal syncs/)).toBeOnTheScreen();
 });
 
 test('deleting a posted meal warns that the post is deleted too', async () => {

@@ -22,6 +22,7 @@ import type { RootStackScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 import { formatEntryTime } from '@/utils/dateFormat';
 import { getMealTitle, MEAL_TYPE_LABELS } from '@/utils/meals';
+import { describeMissingNutrition } from '@/utils/nutrition';
 
 export function MealDetailScreen({ route }: RootStackScreenProps<'MealDetail'>) {
   const today = useToday();
@@ -32,6 +33,7 @@ export function MealDetailScreen({ route }: RootStackScreenProps<'MealDetail'>) 
   if (!meal) {
     return <EntryPlaceholder {...status} />;
   }
+  const nutritionStatus = meal.syncStatus === 'synced' ? 'ready' : 'unavailable';
   const time = formatEntryTime(
     { instant: meal.eatenAt, timezoneOffset: meal.timezoneOffset },
     today,
@@ -93,6 +95,7 @@ export function MealDetailScreen({ route }: RootStackScreenProps<'MealDetail'>) 
         nutrition={meal.nutrition}
         coverage={meal.nutritionCoverage}
         isOutdated={meal.isNutritionOutdated}
+        emptyMessage={describeMissingNutrition(meal.ingredients, nutritionStatus)}
       >
         {meal.isNutritionOutdated && <UpdateNutritionButton meal={meal} />}
       </NutritionCard>
