@@ -13,7 +13,7 @@ import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useFrequentMeals } from '@/hooks/useJournalMeals';
 import { useOpenPaywall } from '@/hooks/useOpenPaywall';
-import { type PickedPhoto, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
+import { type PickedPhoto, usePhotoPicker, useRecoveredPhoto } from '@/hooks/usePhotoPicker';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
 import { useToday } from '@/hooks/useToday';
