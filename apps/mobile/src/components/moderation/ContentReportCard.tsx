@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
-import { formatElapsedTime } from '@/utils/dateFormat';
 
 import { ReportedContent } from './ReportedContent';
 import { REASON_LABELS, TARGET_NAMES } from './reportLabels';
@@ -30,6 +30,7 @@ export function ContentReportCard({
   onHide,
 }: ContentReportCardProps) {
   const isOnline = useIsOnline();
+  const elapsedTime = useElapsedTime(report.createdAt);
   const targetName = TARGET_NAMES[report.targetType];
   const targetLabel = `@${report.target.user.handle}'s ${targetName}`;
 
@@ -42,7 +43,7 @@ export function ContentReportCard({
             {REASON_LABELS[report.reason]}
           </AppText>
           <AppText variant="caption">
-            Reported {targetName} · {formatElapsedTime(report.createdAt)}
+            Reported {targetName} · {elapsedTime}
           </AppText>
         </View>
       </View>

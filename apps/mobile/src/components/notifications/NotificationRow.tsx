@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { Mascot } from '@/components/ui/Mascot';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
 import { type ColorName, createStyleHook, radius, spacing, useTheme } from '@/theme';
-import { formatElapsedTime } from '@/utils/dateFormat';
 
 const IMAGE_SIZE = 48;
 
@@ -47,7 +47,7 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
   const { actor, commentBody, photoKey } = notification;
   const { subject, predicate } = formatMessage(notification);
   const badge = TYPE_BADGES[notification.type];
-  const elapsedTime = formatElapsedTime(notification.createdAt);
+  const elapsedTime = useElapsedTime(notification.createdAt);
   const labelParts = [isNew && 'New', `${subject} ${predicate}`, commentBody, elapsedTime];
 
   return (

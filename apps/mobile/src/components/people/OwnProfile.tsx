@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useIsPremium } from '@/hooks/useIsPremium';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 
 import { ProfileCounts } from './ProfileCounts';
@@ -17,6 +18,7 @@ import { ProfilePosts } from './ProfilePosts';
 export function OwnProfile({ headerVariant }: { headerVariant: 'large' | 'back' }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isPremium = useIsPremium();
   const { data: profile, refetch } = useProfileQuery(user.id);
   useRefetchOnFocus(refetch);
 
@@ -41,10 +43,7 @@ export function OwnProfile({ headerVariant }: { headerVariant: 'large' | 'back' 
       header={<ScreenHeader variant={headerVariant} title="Profile" trailing={headerButtons} />}
     >
       <ProfilePosts userId={user.id} onRefresh={refetch}>
-        <ProfileIdentity
-          user={user}
-          badge={user.plan === 'premium' && <Badge label="Premium" icon="sparks" />}
-        />
+        <ProfileIdentity user={user} badge={isPremium && <Badge label="Premium" icon="sparks" />} />
         {profile?.isHidden && (
           <Notice
             icon="eyeClosed"

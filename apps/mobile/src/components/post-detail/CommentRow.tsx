@@ -8,8 +8,8 @@ import { HiddenBadge } from '@/components/post/HiddenBadge';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme';
-import { formatElapsedTime } from '@/utils/dateFormat';
 
 import { PENDING_COMMENT_ID } from './useCommentRows';
 
@@ -21,6 +21,7 @@ interface CommentRowProps {
 export const CommentRow = memo(function CommentRow({ comment, onMenuPress }: CommentRowProps) {
   const navigation = useNavigation();
   const { author } = comment;
+  const elapsedTime = useElapsedTime(comment.createdAt);
   const isPending = comment.id === PENDING_COMMENT_ID;
 
   return (
@@ -37,9 +38,7 @@ export const CommentRow = memo(function CommentRow({ comment, onMenuPress }: Com
           <AppText variant="bodySmallStrong" numberOfLines={1} style={styles.name}>
             {author.displayName}
           </AppText>
-          <AppText variant="caption">
-            {isPending ? 'Sending…' : formatElapsedTime(comment.createdAt)}
-          </AppText>
+          <AppText variant="caption">{isPending ? 'Sending…' : elapsedTime}</AppText>
         </View>
         <AppText variant="bodySmall">{comment.body}</AppText>
         {comment.status === 'hidden' && <HiddenBadge style={styles.badge} />}

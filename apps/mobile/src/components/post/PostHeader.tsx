@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Post } from '@/api/generated';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { useElapsedTime } from '@/hooks/useElapsedTime';
 import { spacing } from '@/theme';
-import { formatElapsedTime } from '@/utils/dateFormat';
 
 import { PostAuthor } from './PostAuthor';
 
@@ -16,6 +16,7 @@ interface PostHeaderProps {
 
 export function PostHeader({ post, onMenuPress }: PostHeaderProps) {
   const navigation = useNavigation();
+  const elapsedTime = useElapsedTime(post.createdAt);
 
   return (
     <View style={styles.header}>
@@ -24,11 +25,7 @@ export function PostHeader({ post, onMenuPress }: PostHeaderProps) {
         onPress={() => navigation.navigate('UserProfile', { userId: post.userId })}
         style={styles.author}
       >
-        <PostAuthor
-          author={post.author}
-          elapsedTime={formatElapsedTime(post.createdAt)}
-          visibility={post.visibility}
-        />
+        <PostAuthor author={post.author} elapsedTime={elapsedTime} visibility={post.visibility} />
       </PressableScale>
       <IconButton
         icon="more"
