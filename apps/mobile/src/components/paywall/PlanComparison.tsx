@@ -33,13 +33,13 @@ function ValueCell({ value, isPremium = false }: { value: PlanValue; isPremium?:
   );
 }
 
-interface FeatureRowProps {
+interface PlanRowProps {
   name: string;
   free: PlanValue;
   premium: PlanValue;
 }
 
-function FeatureRow({ name, free, premium }: FeatureRowProps) {
+function PlanRow({ name, free, premium }: PlanRowProps) {
   const description = `${name}. Free: ${describeValue(free)}. Premium: ${describeValue(premium)}.`;
 
   return (
@@ -57,7 +57,7 @@ function FeatureRow({ name, free, premium }: FeatureRowProps) {
 }
 
 export function PlanComparison() {
-  const { data: plans, isLoadingError, refetch } = usePlansQuery();
+  const { data: plans, isLoadingError, isPaused, refetch } = usePlansQuery();
   const { free, premium } = plans ?? {};
 
   return (
@@ -68,28 +68,32 @@ export function PlanComparison() {
       >
         <AppText variant="label">Each day</AppText>
       </ComparisonRow>
-      {isLoadingError ? (
+      {isLoadingError || (isPaused && !plans) ? (
         <View style={styles.error}>
-          <AppText variant="bodySmall">{"The daily limits didn't load."}</AppText>
-          <Button label="Reload limits" variant="secondary" size="compact" onPress={refetch} />
+          <AppText variant="bodySmall">
+            {isPaused ? 'Connect to see the daily limits.' : "The daily limits didn't load."}
+          </AppText>
+          {!isPaused && (
+            <Button label="Reload limits" variant="secondary" size="compact" onPress={refetch} />
+          )}
         </View>
       ) : (
         <>
-          <FeatureRow name="Photo analyses" free={free?.analyses} premium={premium?.analyses} />
+          <PlanRow name="Photo analyses" free={free?.analyses} premium={premium?.analyses} />
           <Divider />
-          <FeatureRow
+          <PlanRow
             name="Science explanations"
             free={free?.explanations}
             premium={premium?.explanations}
           />
           <Divider />
-          <FeatureRow name="AI-assisted posts" free={free?.aiPosts} premium={premium?.aiPosts} />
+          <PlanRow name="AI-assisted posts" free={free?.aiPosts} premium={premium?.aiPosts} />
         </>
       )}
       <Divider />
-      <FeatureRow name="Detailed reports" free={false} premium />
+      <PlanRow name="Detailed reports" free={false} premium />
       <Divider />
-      <FeatureRow name="Manual meals and feed" free premium />
+      <PlanRow name="Manual meals and feed" free premium />
     </Card>
   );
 }

@@ -54,6 +54,14 @@ test('reloads limits that failed to load', async () => {
   expect(await screen.findByText('70')).toBeOnTheScreen();
 });
 
+test('says that the limits need a connection when they were never loaded', async () => {
+  setOnline(false);
+
+  await renderScreen('Paywall', PaywallScreen);
+
+  expect(await screen.findByText('Connect to see the daily limits.')).toBeOnTheScreen();
+});
+
 test("shows the store's price", async () => {
   await renderPaywall({ getPlan: async () => ({ price: '¥600' }) });
 
@@ -132,7 +140,7 @@ test('says that the store is unavailable in a build without the module', async (
   expect(await screen.findByText(/The store is unavailable/)).toBeOnTheScreen();
 });
 
-test('shows the price when an unavailable store answers a retry', async () => {
+test('shows the price when an unavailable store responds to a retry', async () => {
   const getPlan = jest.fn().mockResolvedValue({ price: '¥600' });
   await renderPaywall({ getPlan: getPlan.mockRejectedValueOnce(new Error('Disconnected')) });
 
