@@ -1,11 +1,9 @@
 import { useCurrentUser } from '@/api/account';
 import type { Comment, Post } from '@/api/generated';
-import { ContentReportSheet } from '@/components/moderation/ContentReportSheet';
-import { BlockUserSheet } from '@/components/people/BlockUserSheet';
+import { ReportAndBlockMenu } from '@/components/moderation/ReportAndBlockMenu';
 import { ActionMenuSheet, type MenuAction } from '@/components/ui/ActionMenuSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSheet } from '@/components/ui/useSheet';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 interface ContentMenuProps {
   visible: boolean;
@@ -21,49 +19,41 @@ interface ContentMenuProps {
 
 /** The options menu of a post or a comment, with its confirmations. */
 export function ContentMenu({
-  visible,
-  onClose,
   contentType,
   content,
   actions = [],
   deletionMessage,
   onDelete,
   onBlocked,
+  ...sheetProps
 }: ContentMenuProps) {
   const isAuthor = useCurrentUser().id === content.userId;
-  const isOnline = useIsOnline();
   const deletionSheet = useSheet();
-  const reportSheet = useSheet();
-  const blockSheet = useSheet();
 
-  const authorActions: MenuAction[] = [
-    {
-      label: `Delete ${contentType}`,
-      icon: 'trash',
-      destructive: true,
-      onPress: deletionSheet.open,
-    },
-  ];
-  const viewerActions: MenuAction[] = [
-    { label: `Report ${contentType}`, icon: 'flag', onPress: reportSheet.open },
-    {
-      label: `Block @${content.author.handle}`,
-      icon: 'block',
-      destructive: true,
-      onPress: blockSheet.open,
-    },
-  ];
-  const serverActions = (isAuthor ? authorActions : viewerActions).map((action) =>
-    isOnline ? action : { ...action, disabled: true, description: 'Needs a connection' },
-  );
+  if (!isAuthor) {
+    return (
+      <ReportAndBlockMenu
+        {...sheetProps}
+        targetType={contentType}
+        targetId={content.id}
+        user={content.author}
+        actions={actions}
+        onBlocked={onBlocked}
+      />
+    );
+  }
+
+  const deleteAction: MenuAction = {
+    label: `Delete ${contentType}`,
+    icon: 'trash',
+    destructive: true,
+    requiresConnection: true,
+    onPress: deletionSheet.open,
+  };
 
   return (
     <>
-      <ActionMenuSheet
-        visible={visible}
-        onClose={onClose}
-        actions={[...actions, ...serverActions]}
-      />
+      <ActionMenuSheet {...sheetProps} actions={[...actions, deleteAction]} />
       <ConfirmSheet
         {...deletionSheet.props}
         title={`Delete this ${contentType}?`}
@@ -72,15 +62,6 @@ export function ContentMenu({
         destructive
         onConfirm={onDelete}
       />
-      <ContentReportSheet
-        key={content.id}
-        {...reportSheet.props}
-        targetType={contentType}
-        targetId={content.id}
-        user={content.author}
-        onBlocked={onBlocked}
-      />
-      <BlockUserSheet {...blockSheet.props} user={content.author} onBlocked={onBlocked} />
     </>
   );
 }

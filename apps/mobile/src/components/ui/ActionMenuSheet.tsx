@@ -1,3 +1,5 @@
+import { useIsOnline } from '@/hooks/useIsOnline';
+
 import { Button } from './Button';
 import type { IconName } from './icons';
 import { ListCard } from './ListCard';
@@ -7,11 +9,12 @@ import { useDeferredAction } from './useDeferredAction';
 
 export interface MenuAction {
   label: string;
-  /** A second line, such as the reason why the action is disabled. */
+  /** A second line below `label`. */
   description?: string;
   icon?: IconName;
   destructive?: boolean;
-  disabled?: boolean;
+  /** Disables the action offline, with the reason. */
+  requiresConnection?: boolean;
   /** Called after the sheet has closed. */
   onPress: () => void;
 }
@@ -24,11 +27,16 @@ interface ActionMenuSheetProps {
 }
 
 export function ActionMenuSheet({ visible, onClose, title, actions }: ActionMenuSheetProps) {
+  const isOnline = useIsOnline();
   const { deferAction, runDeferredAction } = useDeferredAction();
 
   function selectAction(action: MenuAction) {
     deferAction(action.onPress);
     onClose();
+  }
+
+  function isDisabled(action: MenuAction): boolean {
+    return action.requiresConnection === true && !isOnline;
   }
 
   return (
@@ -38,11 +46,11 @@ export function ActionMenuSheet({ visible, onClose, title, actions }: ActionMenu
           <ListRow
             key={action.label}
             title={action.label}
-            subtitle={action.description}
+            subtitle={isDisabled(action) ? 'Needs a connection' : action.description}
             icon={action.icon}
             tone={action.destructive ? 'error' : 'neutral'}
             trailing={null}
-            disabled={action.disabled}
+            disabled={isDisabled(action)}
             onPress={() => selectAction(action)}
           />
         ))}
