@@ -30,7 +30,7 @@ export function formatAverageFiber({ min, max }: AverageRange): string {
   return formatRange({ min: Math.round(min), max: Math.round(max) }, 'g');
 }
 
-export function formatScore(score: number): string {
+export function formatGutScore(score: number): string {
   return String(Math.round(score * 10) / 10);
 }
 

@@ -4,7 +4,7 @@ import type { GutScores } from '@/api/generated';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ReportPeriod } from '@/utils/reportPeriods';
-import { formatScore } from '@/utils/reports';
+import { formatGutScore } from '@/utils/reports';
 import { formatCount } from '@/utils/text';
 
 import { ScoreChart } from './charts/ScoreChart';
@@ -33,7 +33,7 @@ export function GutScoresCard({ scores, period }: { scores: GutScores; period: R
   const description =
     average === null
       ? `No ${name.toLowerCase()} recorded in this ${period.unit}.`
-      : `${name} averaged ${formatScore(average)} over ${formatCount(days.length, 'recorded day')} (${legend}).`;
+      : `${name} averaged ${formatGutScore(average)} over ${formatCount(days.length, 'recorded day')} (${legend}).`;
 
   return (
     <ReportCard title="Gut scores" isPrivate>

@@ -5,7 +5,7 @@ import { radius, spacing } from '@/theme';
 
 export function ReportSkeleton({ label, cardHeights }: { label: string; cardHeights: number[] }) {
   return (
-    <View accessible aria-label={label} aria-busy style={styles.cards}>
+    <View accessible role="progressbar" aria-label={label} style={styles.cards}>
       {cardHeights.map((height, index) => (
         <Skeleton key={index} height={height} radius={radius.card} />
       ))}

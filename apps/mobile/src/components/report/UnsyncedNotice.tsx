@@ -1,10 +1,9 @@
 import { Notice } from '@/components/ui/Notice';
-import { countUnsyncedEntries } from '@/state/sync-queue/queueState';
-import { useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
+import { useUnsyncedCount } from '@/state/sync-queue/syncQueueStore';
 import { formatCount } from '@/utils/text';
 
 export function UnsyncedNotice() {
-  const unsyncedCount = useSyncQueueStore(countUnsyncedEntries);
+  const unsyncedCount = useUnsyncedCount();
   if (unsyncedCount === 0) return null;
 
   return (

@@ -14,20 +14,20 @@ const RING_PATH = [
   `a ${RADIUS} ${RADIUS} 0 0 1 0 ${-2 * RADIUS}`,
 ].join(' ');
 
-interface RingSegment {
+interface RingArc {
   /** The share of the ring, 0 to 1. */
   fraction: number;
   color: ColorName;
 }
 
 interface RingChartProps {
-  segments: RingSegment[];
+  segments: RingArc[];
   trackColor: ColorName;
   value: number;
   caption: string;
 }
 
-function sumFractions(segments: RingSegment[]): number {
+function sumFractions(segments: RingArc[]): number {
   return segments.reduce((sum, { fraction }) => sum + fraction, 0);
 }
 

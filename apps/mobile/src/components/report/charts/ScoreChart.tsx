@@ -3,7 +3,7 @@ import { Circle, Group, Line, Path } from '@shopify/react-native-skia';
 import type { DailyScore } from '@/api/generated';
 import { useTheme } from '@/theme';
 import { listDates, type ReportPeriod } from '@/utils/reportPeriods';
-import { formatScore } from '@/utils/reports';
+import { formatGutScore } from '@/utils/reports';
 
 import { buildLinePath, type ChartScale } from './chartScale';
 import { DayChart } from './DayChart';
@@ -14,7 +14,7 @@ function describeDay({ score }: { score: DailyScore | undefined }): string {
   if (!score) {
     return 'not recorded';
   }
-  const average = `score ${formatScore(score.average)}`;
+  const average = `score ${formatGutScore(score.average)}`;
   return score.min === score.max ? average : `${average} (${score.min} to ${score.max})`;
 }
 
