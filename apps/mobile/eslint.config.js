@@ -43,6 +43,11 @@ module.exports = defineConfig(
               from: ['dev', 'e2e', 'src/testing'],
               message: 'Production code must not import fakes or test helpers.',
             },
+            {
+              target: 'src/components',
+              from: 'src/screens',
+              message: 'Screens compose components; a component must not import a screen.',
+            },
           ],
         },
       ],

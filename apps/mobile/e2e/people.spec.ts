@@ -118,7 +118,7 @@ test('a notification sent while offline arrives after reconnecting', async ({
   await expect(page.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
 });
 
-test('a follow shows on every screen before the server answers', async ({
+test('a follow shows on every screen before the server responds', async ({
   page,
   account,
   apiUrl,

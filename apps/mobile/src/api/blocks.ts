@@ -1,37 +1,15 @@
-import {
-  type QueryClient,
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import {
-  blockUser,
-  listBlockedUsers,
-  type Notification,
-  unblockUser,
-  type UserSummary,
-} from './generated';
-import { notificationKeys } from './notifications';
+import { blockUser, listBlockedUsers, unblockUser, type UserSummary } from './generated';
 import { sendOptimisticUpdate } from './optimisticUpdate';
-import { cursorPagination } from './pagination';
-import { postKeys, removeUserContent, updateCachedPages } from './postCache';
-import { profileKeys, removeCachedProfile } from './profileCache';
-
-const blockedUsersQueryKey = ['blockedUsers'];
-const socialQueryKeys = [blockedUsersQueryKey, notificationKeys.all, postKeys.all, profileKeys.all];
-
-export function invalidateSocialQueries(queryClient: QueryClient): void {
-  socialQueryKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
-}
-
-function removeCachedUser(queryClient: QueryClient, userId: string): void {
-  removeUserContent(queryClient, userId);
-  removeCachedProfile(queryClient, userId);
-  updateCachedPages<Notification>(queryClient, notificationKeys.inbox, (notifications) =>
-    notifications.filter((notification) => notification.actor?.id !== userId),
-  );
-}
+import { cursorPagination, updateCachedPages } from './pagination';
+import { profileKeys } from './profileCache';
+import {
+  blockedUsersQueryKey,
+  invalidateSocialQueries,
+  removeCachedUser,
+  socialQueryKeys,
+} from './socialCache';
 
 export function useBlockedUsersQuery() {
   return useInfiniteQuery({
@@ -66,9 +44,9 @@ export function useUnblockUser() {
           ),
         sendRequest: () => unblockUser(userId),
       }),
-    onSuccess: (_, userId) => {
-      void queryClient.resetQueries({ queryKey: profileKeys.detail(userId) });
-      invalidateSocialQueries(queryClient);
-    },
+    onSuccess: (_, userId) =>
+      void queryClient.resetQueries({ queryKey: profileKeys.detail(userId) }),
+    // Also after a failure: its rollback restores users who were unblocked meanwhile.
+    onSettled: () => invalidateSocialQueries(queryClient),
   });
 }

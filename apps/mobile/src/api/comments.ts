@@ -1,10 +1,15 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
-import type { QueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { type Comment, createComment, deleteComment, listComments } from './generated';
 import { sendOptimisticUpdate } from './optimisticUpdate';
-import { cursorPagination } from './pagination';
-import { postKeys, updateCachedPages } from './postCache';
+import { cursorPagination, updateCachedPages } from './pagination';
+import { postKeys } from './postCache';
+import { reloadCachedPost } from './posts';
 
 /** Pages are newest first, so that a new comment is always on the first page. */
 export function useCommentsQuery(postId: string) {
@@ -16,9 +21,15 @@ export function useCommentsQuery(postId: string) {
   });
 }
 
-function invalidateCommentsAndCount(queryClient: QueryClient, postId: string): void {
-  void queryClient.invalidateQueries({ queryKey: postKeys.comments(postId) });
-  void queryClient.invalidateQueries({ queryKey: postKeys.detail(postId) });
+/** Reloads the comments of a post, and their count on each of its cards. */
+export async function reloadComments(queryClient: QueryClient, postId: string): Promise<void> {
+  const queryKey = postKeys.comments(postId);
+  // invalidateQueries does not restart a first load, which may predate the change.
+  await queryClient.cancelQueries({ queryKey });
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey }),
+    reloadCachedPost(queryClient, postId),
+  ]);
 }
 
 export function useCreateComment(postId: string) {
@@ -31,7 +42,7 @@ export function useCreateComment(postId: string) {
         const isListed = comments.some((comment) => comment.id === newComment.id);
         return pageIndex === 0 && !isListed ? [newComment, ...comments] : comments;
       }),
-    onSettled: () => invalidateCommentsAndCount(queryClient, postId),
+    onSettled: () => void reloadComments(queryClient, postId),
   });
 }
 
@@ -47,6 +58,6 @@ export function useDeleteComment(postId: string) {
           ),
         sendRequest: () => deleteComment(commentId),
       }),
-    onSettled: () => invalidateCommentsAndCount(queryClient, postId),
+    onSettled: () => void reloadComments(queryClient, postId),
   });
 }

@@ -1,6 +1,5 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { invalidateSocialQueries } from './blocks';
 import {
   type ContentReport,
   type ContentReportInput,
@@ -9,12 +8,12 @@ import {
   hideReportTarget,
   listOpenContentReports,
 } from './generated';
-import { cursorPagination } from './pagination';
-import { updateCachedPages } from './postCache';
+import { cursorPagination, updateCachedPages } from './pagination';
+import { invalidateSocialQueries } from './socialCache';
 
 export type ModerationAction = 'hide' | 'dismiss';
 
-const openReportsQueryKey = ['openContentReports'];
+const moderationQueueQueryKey = ['openContentReports'];
 
 /** Unlike the callbacks of `mutate`, `callbacks` are those of the latest render. */
 export function useCreateContentReport(callbacks: {
@@ -27,9 +26,9 @@ export function useCreateContentReport(callbacks: {
   });
 }
 
-export function useOpenReportsQuery() {
+export function useModerationQueueQuery() {
   return useInfiniteQuery({
-    queryKey: openReportsQueryKey,
+    queryKey: moderationQueueQueryKey,
     queryFn: ({ pageParam, signal }) => listOpenContentReports({ cursor: pageParam }, { signal }),
     ...cursorPagination,
     staleTime: 0,
@@ -37,18 +36,18 @@ export function useOpenReportsQuery() {
   });
 }
 
-export function useCloseReport() {
+export function useCloseContentReport() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ report, action }: { report: ContentReport; action: ModerationAction }) =>
       action === 'hide' ? hideReportTarget(report.id) : dismissContentReport(report.id),
     onSuccess: (_, { report, action }) => {
-      updateCachedPages<ContentReport>(queryClient, openReportsQueryKey, (reports) =>
+      updateCachedPages<ContentReport>(queryClient, moderationQueueQueryKey, (reports) =>
         reports.filter(({ targetId }) => targetId !== report.targetId),
       );
       if (action === 'hide') invalidateSocialQueries(queryClient);
     },
     // Also after a failure: the target may be deleted, or closed by another moderator.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: openReportsQueryKey }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: moderationQueueQueryKey }),
   });
 }

@@ -53,7 +53,7 @@ export function useUpdateNotificationPrefs() {
   });
 }
 
-/** Returns the changes that the server has not answered yet, for an optimistic display. */
+/** Returns the changes that the server has not confirmed yet, for an optimistic display. */
 export function usePendingPrefsChanges(): PrefsChanges {
   const pendingChanges = useMutationState({
     filters: { mutationKey, status: 'pending' },

@@ -6,8 +6,7 @@ import {
   markNotificationsRead,
   type Notification,
 } from './generated';
-import { cursorPagination } from './pagination';
-import { updateCachedPages } from './postCache';
+import { cursorPagination, updateCachedPages } from './pagination';
 
 export const notificationKeys = {
   all: ['notifications'],

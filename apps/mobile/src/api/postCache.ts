@@ -1,7 +1,7 @@
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { Comment, ListUserPostsReaction, Post } from './generated';
-import { flattenPages, type Page } from './pagination';
+import { flattenPages, type Page, updateCachedPages } from './pagination';
 
 export type ReactionKind = ListUserPostsReaction;
 export type UserPostList = 'posts' | ReactionKind;
@@ -18,29 +18,6 @@ export const postKeys = {
   comments: (postId: string) => ['posts', 'comments', postId],
   mealPost: (mealId: string) => ['posts', 'meal', mealId],
 };
-
-export function invalidatePostQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: postKeys.all });
-}
-
-/** Replaces the results of each page of every infinite query under `queryKey`. */
-export function updateCachedPages<Item>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  updateResults: (results: Item[], pageIndex: number) => Item[],
-): void {
-  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
-    { queryKey },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, pageIndex) => ({
-          ...page,
-          results: updateResults(page.results, pageIndex),
-        })),
-      },
-  );
-}
 
 export function findListedPost(queryClient: QueryClient, postId: string): Post | undefined {
   return queryClient
@@ -76,7 +53,7 @@ export function removeCachedPosts(
   );
 }
 
-/** Removes the posts and comments of a blocked user from every cached query. */
+/** Removes the posts and comments of a user from every cached query. */
 export function removeUserContent(queryClient: QueryClient, userId: string): void {
   removeCachedPosts(queryClient, (post) => post.userId === userId);
   updateCachedPages<Comment>(queryClient, postKeys.commentLists, (comments) =>

@@ -1,6 +1,7 @@
 import {
   type InfiniteData,
   keepPreviousData,
+  onlineManager,
   type QueryClient,
   queryOptions,
   useInfiniteQuery,
@@ -24,13 +25,17 @@ import { sendOptimisticUpdate } from './optimisticUpdate';
 import { cursorPagination } from './pagination';
 import {
   findListedPost,
-  invalidatePostQueries,
   postKeys,
   removeCachedPosts,
   updateCachedPost,
   type UserPostList,
 } from './postCache';
+import { invalidateSocialQueries } from './socialCache';
 import { usageQueryKey } from './usage';
+
+function hasAtMostOnePage({ state }: { state: { data?: InfiniteData<unknown> } }): boolean {
+  return (state.data?.pages.length ?? 0) <= 1;
+}
 
 export function useFeedQuery() {
   return useInfiniteQuery({
@@ -39,7 +44,8 @@ export function useFeedQuery() {
     ...cursorPagination,
     staleTime: 0,
     // New posts would shift the reading position of a user who has scrolled past the first page.
-    refetchOnWindowFocus: ({ state }) => (state.data?.pages.length ?? 0) <= 1,
+    refetchOnWindowFocus: hasAtMostOnePage,
+    refetchOnReconnect: hasAtMostOnePage,
     meta: { persistence: 'priority' },
   });
 }
@@ -48,12 +54,15 @@ export function useFeedQuery() {
 export function useRefreshFeed() {
   const queryClient = useQueryClient();
 
-  return () => {
+  return async () => {
+    // Offline, the discarded pages could not be loaded again.
+    if (!onlineManager.isOnline()) return;
+
     queryClient.setQueryData<InfiniteData<unknown>>(
       postKeys.feed,
       (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
     );
-    return queryClient.invalidateQueries({ queryKey: postKeys.feed });
+    await queryClient.invalidateQueries({ queryKey: postKeys.feed });
   };
 }
 
@@ -74,7 +83,6 @@ export function usePostSearchQuery(text: string) {
     queryFn: ({ pageParam, signal }) =>
       searchPosts({ search: text, cursor: pageParam }, { signal }),
     ...cursorPagination,
-    enabled: text !== '',
     placeholderData: keepPreviousData,
     staleTime: 0,
     meta: { persistence: 'never' },
@@ -99,6 +107,9 @@ function getPostQueryOptions(postId: string) {
     queryKey: postKeys.detail(postId),
     queryFn: ({ client, signal }) => loadPost(client, postId, signal),
     staleTime: 0,
+    // A retained detail would take precedence over a newer card, and outlive the user's access.
+    gcTime: 0,
+    meta: { persistence: 'never' },
   });
 }
 
@@ -133,7 +144,7 @@ export function usePublishPost() {
     mutationFn: (input: PostInput) => publishPost(input),
     onSuccess: (post) => {
       queryClient.setQueryData(postKeys.detail(post.id), post);
-      void invalidatePostQueries(queryClient);
+      invalidateSocialQueries(queryClient);
     },
     onSettled: () => void queryClient.invalidateQueries({ queryKey: usageQueryKey }),
   });
@@ -148,6 +159,6 @@ export function useDeletePost() {
         updateCache: () => removeCachedPosts(queryClient, (post) => post.id === postId),
         sendRequest: () => deletePost(postId),
       }),
-    onSettled: () => void invalidatePostQueries(queryClient),
+    onSettled: () => invalidateSocialQueries(queryClient),
   });
 }

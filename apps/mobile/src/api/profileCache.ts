@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Profile, ProfileSummary } from './generated';
-import { updateCachedPages } from './postCache';
+import { updateCachedPages } from './pagination';
 
 export type FollowListKind = 'followers' | 'following';
 

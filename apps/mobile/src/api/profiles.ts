@@ -1,4 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryClient,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
 import { hasErrorCode } from './errors';
 import {
@@ -10,13 +15,15 @@ import {
 } from './generated';
 import { cursorPagination } from './pagination';
 import { type FollowListKind, profileKeys } from './profileCache';
+import { removeCachedUser } from './socialCache';
 
-async function loadProfile(userId: string, signal: AbortSignal) {
+async function loadProfile(queryClient: QueryClient, userId: string, signal: AbortSignal) {
   try {
     return await getProfile(userId, { signal });
   } catch (error) {
-    if (hasErrorCode(error, 'not_found')) return null;
-    throw error;
+    if (!hasErrorCode(error, 'not_found')) throw error;
+    removeCachedUser(queryClient, userId);
+    return null;
   }
 }
 
@@ -24,7 +31,7 @@ async function loadProfile(userId: string, signal: AbortSignal) {
 export function useProfileQuery(userId: string) {
   return useQuery({
     queryKey: profileKeys.detail(userId),
-    queryFn: ({ signal }) => loadProfile(userId, signal),
+    queryFn: ({ client, signal }) => loadProfile(client, userId, signal),
     staleTime: 0,
   });
 }

@@ -9,8 +9,8 @@ import { useEffect } from 'react';
 import { useCurrentUser } from '@/api/account';
 import { gutRecordResource } from '@/api/gutRecords';
 import { mealResource } from '@/api/meals';
-import { postKeys } from '@/api/postCache';
 import { reportKeys } from '@/api/reports';
+import { socialQueryKeys } from '@/api/socialCache';
 import { createSyncTransport } from '@/api/syncTransport';
 import { usageQueryKey } from '@/api/usage';
 import { useServices } from '@/services';
@@ -27,7 +27,7 @@ function invalidateChangedQueries(queryClient: QueryClient, { type }: SyncOperat
   const queryKeys = {
     saveMeal: [mealResource.queryKey],
     reanalyzeMeal: [mealResource.queryKey, usageQueryKey],
-    deleteMeal: [mealResource.queryKey, gutRecordResource.queryKey, postKeys.all],
+    deleteMeal: [mealResource.queryKey, gutRecordResource.queryKey, ...socialQueryKeys],
     saveGutRecord: [gutRecordResource.queryKey],
     relinkGutRecord: [gutRecordResource.queryKey],
     deleteGutRecord: [gutRecordResource.queryKey],

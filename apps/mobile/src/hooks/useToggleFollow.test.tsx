@@ -1,5 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 
+import { postKeys } from '@/api/postCache';
 import { profileKeys } from '@/api/profileCache';
 import { useProfileQuery, useSuggestedUsersQuery } from '@/api/profiles';
 import {
@@ -12,6 +13,7 @@ import {
   renderHookWithProviders,
 } from '@/testing';
 import { createTestProfile } from '@/testing/peopleFixtures';
+import { createTestPost } from '@/testing/postFixtures';
 
 import { useToggleFollow } from './useToggleFollow';
 
@@ -38,7 +40,7 @@ async function renderCachedCopies() {
   return { profile, result, queryClient };
 }
 
-test('updates lists and both counts before the server answers', async () => {
+test('updates lists and both counts before the server responds', async () => {
   const { profile, result } = await renderCachedCopies();
   mockPendingResponse('/users/:userId/follow');
 
@@ -80,4 +82,16 @@ test('sends only the final state of rapid taps', async () => {
 
   expect(requests.map(({ method }) => method)).toEqual(['PUT']);
   await waitFor(() => expect(result.current.state).toEqual(FOLLOWING_STATE));
+});
+
+test("an unfollow removes the user's followers-only posts from the cache", async () => {
+  const { profile, result, queryClient } = await renderCachedCopies();
+  const publicPost = createTestPost({ author: profile });
+  const followersPost = createTestPost({ author: profile, id: 'post-2', visibility: 'followers' });
+  queryClient.setQueryData(postKeys.feed, { pages: [{ results: [publicPost, followersPost] }] });
+  mockNoContent('/users/:userId/follow');
+
+  await act(() => result.current.toggleFollow({ ...profile, isFollowing: true }));
+
+  expect(queryClient.getQueryData(postKeys.feed)).toEqual({ pages: [{ results: [publicPost] }] });
 });

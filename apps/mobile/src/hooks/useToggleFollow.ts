@@ -2,9 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { useCurrentUser } from '@/api/account';
+import type { RequestOptions } from '@/api/client';
 import { getErrorMessage } from '@/api/errorMessages';
 import { followUser, type ProfileSummary, unfollowUser } from '@/api/generated';
-import { invalidatePostQueries } from '@/api/postCache';
+import { postKeys, removeCachedPosts } from '@/api/postCache';
 import { adjustCachedFollowingCount, profileKeys, setCachedFollowing } from '@/api/profileCache';
 import { useSerialToggle } from '@/api/useSerialToggle';
 import { triggerHaptic } from '@/components/ui/haptics';
@@ -26,6 +27,14 @@ export function useToggleFollow() {
     }
   }
 
+  async function sendUnfollow(userId: string, options: RequestOptions) {
+    await unfollowUser(userId, options);
+    removeCachedPosts(
+      queryClient,
+      (post) => post.userId === userId && post.visibility === 'followers',
+    );
+  }
+
   return async function toggleFollow({ id, isFollowing }: ProfileSummary): Promise<void> {
     triggerHaptic('selection');
     countedValuesRef.current.set(id, isFollowing);
@@ -33,11 +42,11 @@ export function useToggleFollow() {
       key: `follow:${id}`,
       value: !isFollowing,
       applyValue: (value) => applyFollowing(id, value),
-      sendValue: (value, options) => (value ? followUser(id, options) : unfollowUser(id, options)),
+      sendValue: (value, options) => (value ? followUser(id, options) : sendUnfollow(id, options)),
       onError: (error) => showErrorToast(getErrorMessage(error)),
     });
     void queryClient.invalidateQueries({ queryKey: profileKeys.details });
     // A follow changes which posts are visible.
-    void invalidatePostQueries(queryClient);
+    void queryClient.invalidateQueries({ queryKey: postKeys.all });
   };
 }

@@ -36,7 +36,7 @@ beforeEach(() => {
   });
 });
 
-test("register resolves to the user's answer", async () => {
+test('register resolves to whether the permission is granted', async () => {
   expect(await nativePush.register()).toBe(true);
 });
 

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { reloadComments } from '../comments';
 import { notificationKeys } from '../notifications';
 import { postKeys } from '../postCache';
 import { reloadCachedPost } from '../posts';
@@ -25,9 +26,11 @@ export function refetchForEvent(
       invalidateQueries(profileKeys.detail(userId));
       break;
     case 'subscription.ready':
-    case 'comment.created':
       invalidateQueries(postKeys.comments(event.postId));
-      void reloadCachedPost(queryClient, event.postId);
+      invalidateQueries(postKeys.detail(event.postId));
+      break;
+    case 'comment.created':
+      void reloadComments(queryClient, event.postId);
       break;
     case 'notification.created':
       invalidateQueries(notificationKeys.all);

@@ -1,8 +1,7 @@
 import { useBlockUser } from '@/api/blocks';
-import { getErrorMessage } from '@/api/errorMessages';
 import type { UserSummary } from '@/api/generated';
 import { ConfirmSheet, type ConfirmSheetProps } from '@/components/ui/ConfirmSheet';
-import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
+import { showOutcomeToast } from '@/components/ui/outcomeToast';
 
 interface BlockUserSheetProps {
   user: Pick<UserSummary, 'id' | 'handle'>;
@@ -17,15 +16,9 @@ interface BlockUserSheetProps {
 export function BlockUserSheet({ user, visible, onClose, onBlocked, texts }: BlockUserSheetProps) {
   const blockUser = useBlockUser();
 
-  // The callbacks of `mutate` would not run: the block unmounts the content that holds this sheet.
-  async function confirmBlock() {
+  function confirmBlock() {
     onBlocked?.();
-    try {
-      await blockUser.mutateAsync(user.id);
-      showSuccessToast(`Blocked @${user.handle}`);
-    } catch (error) {
-      showErrorToast(getErrorMessage(error));
-    }
+    showOutcomeToast(blockUser.mutateAsync(user.id), `Blocked @${user.handle}`);
   }
 
   return (
@@ -36,7 +29,7 @@ export function BlockUserSheet({ user, visible, onClose, onBlocked, texts }: Blo
       message="You won't see each other's profiles, posts or comments, and you'll stop following each other. We won't tell them. You can unblock them in Settings."
       confirmLabel="Block"
       destructive
-      onConfirm={() => void confirmBlock()}
+      onConfirm={confirmBlock}
       {...texts}
     />
   );

@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import type { useCreateComment } from '@/api/comments';
@@ -16,17 +16,29 @@ const MAX_COMMENT_LENGTH = 300;
 const INPUT_HEIGHT = 50;
 const SEND_BUTTON_SIZE = 52;
 
-interface CommentFormProps {
-  createComment: ReturnType<typeof useCreateComment>;
-  inputRef: Ref<TextInput>;
+export interface CommentFormHandle {
+  focusInput: () => void;
+  /** Lets the screen close without the question about an unsent comment. */
+  allowRemoval: () => void;
 }
 
-export function CommentForm({ createComment, inputRef }: CommentFormProps) {
+interface CommentFormProps {
+  createComment: ReturnType<typeof useCreateComment>;
+  ref: Ref<CommentFormHandle>;
+}
+
+export function CommentForm({ createComment, ref }: CommentFormProps) {
   const isOnline = useIsOnline();
+  const inputRef = useRef<TextInput>(null);
   const [body, setBody] = useState('');
   const characterCount = countCharacters(body);
   const isTooLong = characterCount > MAX_COMMENT_LENGTH;
   const guard = useUnsavedChangesGuard(characterCount > 0 || createComment.isPending);
+
+  useImperativeHandle(ref, () => ({
+    focusInput: () => inputRef.current?.focus(),
+    allowRemoval: guard.allowRemoval,
+  }));
 
   function sendComment() {
     createComment.mutate(body.trim(), {

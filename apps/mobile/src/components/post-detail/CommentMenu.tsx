@@ -1,11 +1,10 @@
 import { useDeleteComment } from '@/api/comments';
-import { getErrorMessage } from '@/api/errorMessages';
 import type { Comment } from '@/api/generated';
 import { ContentMenu } from '@/components/post/ContentMenu';
-import type { TargetMenuProps } from '@/components/post/useMenuTarget';
-import { showErrorToast } from '@/components/ui/toasts';
+import { showOutcomeToast } from '@/components/ui/outcomeToast';
+import type { TargetSheetProps } from '@/components/ui/useTargetSheet';
 
-interface CommentMenuProps extends TargetMenuProps<Comment> {
+interface CommentMenuProps extends TargetSheetProps<Comment> {
   postId: string;
 }
 
@@ -19,11 +18,7 @@ export function CommentMenu({ target: comment, postId, ...sheetProps }: CommentM
       contentType="comment"
       content={comment}
       deletionMessage="It will be removed for everyone."
-      onDelete={() =>
-        deleteComment.mutate(comment.id, {
-          onError: (error) => showErrorToast(getErrorMessage(error)),
-        })
-      }
+      onDelete={() => showOutcomeToast(deleteComment.mutateAsync(comment.id))}
     />
   );
 }

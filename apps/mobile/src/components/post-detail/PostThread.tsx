@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useCommentsQuery, useCreateComment } from '@/api/comments';
 import type { Comment, Post } from '@/api/generated';
 import { PostHeader } from '@/components/post/PostHeader';
 import { PostMenu } from '@/components/post/PostMenu';
-import { useMenuTarget } from '@/components/post/useMenuTarget';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useTargetSheet } from '@/components/ui/useTargetSheet';
 import { usePostEvents } from '@/hooks/usePostEvents';
 import { spacing } from '@/theme';
 
-import { CommentForm } from './CommentForm';
+import { CommentForm, type CommentFormHandle } from './CommentForm';
 import { CommentsPlaceholder, EarlierCommentsButton } from './CommentListStatus';
 import { CommentMenu } from './CommentMenu';
 import { CommentRow } from './CommentRow';
@@ -32,10 +32,10 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
   const refreshControl = useRefreshControl(() =>
     Promise.all([refetchPost(), commentsQuery.refetch()]),
   );
-  const postMenu = useMenuTarget<Post>();
-  const commentMenu = useMenuTarget<Comment>();
+  const postMenu = useTargetSheet<Post>();
+  const commentMenu = useTargetSheet<Comment>();
   const listRef = useRef<FlashListRef<Comment>>(null);
-  const inputRef = useRef<TextInput>(null);
+  const formRef = useRef<CommentFormHandle>(null);
   usePostEvents(post.id);
 
   const createComment = useCreateComment(post.id);
@@ -47,6 +47,11 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
     if (pendingBody) requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
   }, [pendingBody]);
 
+  function closeRemovedPost() {
+    formRef.current?.allowRemoval();
+    navigation.goBack();
+  }
+
   return (
     <Screen
       scrollable={false}
@@ -57,7 +62,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
           <PostHeader post={post} onMenuPress={postMenu.open} />
         </ScreenHeader>
       }
-      footer={<CommentForm createComment={createComment} inputRef={inputRef} />}
+      footer={<CommentForm ref={formRef} createComment={createComment} />}
     >
       <FlashList
         ref={listRef}
@@ -66,7 +71,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
         renderItem={({ item }) => <CommentRow comment={item} onMenuPress={commentMenu.open} />}
         ListHeaderComponent={
           <>
-            <PostBody post={post} onCommentPress={() => inputRef.current?.focus()} />
+            <PostBody post={post} onCommentPress={() => formRef.current?.focusInput()} />
             <EarlierCommentsButton query={commentsQuery} />
           </>
         }
@@ -77,7 +82,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
-      <PostMenu {...postMenu.props} onRemoved={() => navigation.goBack()} />
+      <PostMenu {...postMenu.props} onRemoved={closeRemovedPost} />
       <CommentMenu {...commentMenu.props} postId={post.id} />
     </Screen>
   );

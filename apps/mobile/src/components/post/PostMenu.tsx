@@ -1,14 +1,13 @@
-import { getErrorMessage } from '@/api/errorMessages';
 import type { Post } from '@/api/generated';
 import { useDeletePost } from '@/api/posts';
-import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
+import { showOutcomeToast } from '@/components/ui/outcomeToast';
+import type { TargetSheetProps } from '@/components/ui/useTargetSheet';
 import { useSharePost } from '@/hooks/useSharePost';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
 
 import { ContentMenu } from './ContentMenu';
-import type { TargetMenuProps } from './useMenuTarget';
 
-interface PostMenuProps extends TargetMenuProps<Post> {
+interface PostMenuProps extends TargetSheetProps<Post> {
   /** Called when the user confirms the deletion of the post or a block of its author. */
   onRemoved?: () => void;
 }
@@ -19,15 +18,9 @@ export function PostMenu({ target: post, onRemoved, ...sheetProps }: PostMenuPro
   const { startFromIngredients } = useStartMealDraft();
   if (!post) return null;
 
-  // The callbacks of `mutate` do not run once the deletion has unmounted this menu.
-  async function handleDelete(postId: string) {
+  function handleDelete(postId: string) {
     onRemoved?.();
-    try {
-      await deletePost.mutateAsync(postId);
-      showSuccessToast('Post deleted');
-    } catch (error) {
-      showErrorToast(getErrorMessage(error));
-    }
+    showOutcomeToast(deletePost.mutateAsync(postId), 'Post deleted');
   }
 
   return (
@@ -40,7 +33,7 @@ export function PostMenu({ target: post, onRemoved, ...sheetProps }: PostMenuPro
         { label: 'Log this meal', icon: 'cutlery', onPress: () => startFromIngredients(post) },
       ]}
       deletionMessage="Its comments, saves and want-to-eat marks go with it. The meal stays in your log."
-      onDelete={() => void handleDelete(post.id)}
+      onDelete={() => handleDelete(post.id)}
       onBlocked={onRemoved}
     />
   );

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { hasResults } from '@/api/pagination';
 import { useSuggestedUsersQuery, useUserSearchQuery } from '@/api/profiles';
 import { UserList } from '@/components/people/UserList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -12,7 +13,7 @@ export function PeopleResults({ text }: { text: string }) {
 
 function SuggestedPeople() {
   const query = useSuggestedUsersQuery();
-  const hasUsers = query.data?.pages.some((page) => page.results.length > 0);
+  const hasUsers = hasResults(query.data);
 
   return (
     <UserList

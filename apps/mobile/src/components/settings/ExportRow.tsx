@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useShareExport } from '@/api/accountData';
-import { getErrorMessage } from '@/api/errorMessages';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { showErrorToast } from '@/components/ui/toasts';
+import { showOutcomeToast } from '@/components/ui/outcomeToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { flushSyncQueue } from '@/hooks/useSyncRunner';
 import { useTheme } from '@/theme';
@@ -28,7 +27,7 @@ export function ExportRow() {
   const isPending = isSyncing || shareExport.isPending;
 
   function startExport() {
-    shareExport.mutate(undefined, { onError: (error) => showErrorToast(getErrorMessage(error)) });
+    showOutcomeToast(shareExport.mutateAsync());
   }
 
   async function syncAndExport() {

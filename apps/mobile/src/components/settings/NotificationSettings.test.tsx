@@ -35,7 +35,7 @@ test('consecutive changes are all saved', async () => {
   );
 });
 
-test('a switch changes before the server answers', async () => {
+test('a switch changes before the server responds', async () => {
   const serverPrefs = mockPrefsApi();
   let sendResponse = () => {};
   const response = new Promise<Response>((resolve) => {
@@ -47,7 +47,7 @@ test('a switch changes before the server answers', async () => {
   await pressControl('switch', 'Comments');
 
   expect(await screen.findByRole('switch', { name: 'Comments', checked: false })).toBeOnTheScreen();
-  // An unanswered request would time out during a later test.
+  // A pending request would time out during a later test.
   sendResponse();
   await waitFor(() => expect(queryClient.isMutating()).toBe(0));
 });

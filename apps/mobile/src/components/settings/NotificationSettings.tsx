@@ -1,4 +1,3 @@
-import { getErrorMessage } from '@/api/errorMessages';
 import {
   type PrefsChanges,
   useNotificationPrefsQuery,
@@ -7,8 +6,8 @@ import {
 } from '@/api/notificationPrefs';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
+import { showOutcomeToast } from '@/components/ui/outcomeToast';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showErrorToast } from '@/components/ui/toasts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { ReminderCard } from './ReminderCard';
@@ -27,7 +26,7 @@ export function NotificationSettings() {
   const updatePrefs = useUpdateNotificationPrefs();
 
   function changePrefs(changes: PrefsChanges) {
-    updatePrefs.mutateAsync(changes).catch((error) => showErrorToast(getErrorMessage(error)));
+    showOutcomeToast(updatePrefs.mutateAsync(changes));
   }
 
   if (!prefsQuery.data) {

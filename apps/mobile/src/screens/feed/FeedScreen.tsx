@@ -10,13 +10,13 @@ import { SuggestedAccounts } from '@/components/people/SuggestedAccounts';
 import { PostCard } from '@/components/post/PostCard';
 import { PostMenu } from '@/components/post/PostMenu';
 import { AuthorSkeleton, PostSkeleton } from '@/components/post/PostSkeleton';
-import { useMenuTarget } from '@/components/post/useMenuTarget';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
+import { useTargetSheet } from '@/components/ui/useTargetSheet';
 import type { TabScreenProps } from '@/navigation/types';
 import { openRecordSheet } from '@/state/recordSheetStore';
 import { spacing } from '@/theme';
@@ -24,7 +24,7 @@ import { spacing } from '@/theme';
 export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
   const feedQuery = useFeedQuery();
   const refreshFeed = useRefreshFeed();
-  const postMenu = useMenuTarget<Post>();
+  const postMenu = useTargetSheet<Post>();
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
 

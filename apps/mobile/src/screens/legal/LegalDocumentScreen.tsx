@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { LEGAL_DOCUMENTS } from '@/components/legal/legalDocuments';
+import { LEGAL_TEXTS } from '@/components/legal/legalTexts';
 import { SupportRow } from '@/components/legal/SupportRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +12,7 @@ import type { RootStackScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
 export function LegalDocumentScreen({ route }: RootStackScreenProps<'LegalDocument'>) {
-  const { title, icon, tone, summary, sections } = LEGAL_DOCUMENTS[route.params.document];
+  const { title, icon, tone, summary, sections } = LEGAL_TEXTS[route.params.document];
 
   return (
     <Screen header={<ScreenHeader title={title} />} contentStyle={styles.content}>

@@ -1,12 +1,19 @@
 import { StyleSheet } from 'react-native';
 
-import { type ModerationAction, useCloseReport, useOpenReportsQuery } from '@/api/contentReports';
+import {
+  type ModerationAction,
+  useCloseContentReport,
+  useModerationQueueQuery,
+} from '@/api/contentReports';
 import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import type { ContentReport } from '@/api/generated';
-import { ContentReportCard, ContentReportCardSkeleton } from '@/components/moderation/ContentReportCard';
+import { hasResults } from '@/api/pagination';
+import {
+  ContentReportCard,
+  ContentReportCardSkeleton,
+} from '@/components/moderation/ContentReportCard';
 import { TARGET_NAMES } from '@/components/moderation/reportLabels';
-import { type TargetMenuProps, useMenuTarget } from '@/components/post/useMenuTarget';
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { PagedList } from '@/components/ui/PagedList';
@@ -14,13 +21,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
+import { type TargetSheetProps, useTargetSheet } from '@/components/ui/useTargetSheet';
 import { spacing } from '@/theme';
 
 export function ModerationQueueScreen() {
-  const query = useOpenReportsQuery();
-  const closeReport = useCloseReport();
-  const hideConfirmation = useMenuTarget<ContentReport>();
-  const hasReports = query.data?.pages.some((page) => page.results.length > 0);
+  const query = useModerationQueueQuery();
+  const closeReport = useCloseContentReport();
+  const hideConfirmation = useTargetSheet<ContentReport>();
+  const hasReports = hasResults(query.data);
 
   async function applyAction(report: ContentReport, action: ModerationAction) {
     try {
@@ -84,7 +92,7 @@ export function ModerationQueueScreen() {
   );
 }
 
-interface HideConfirmationSheetProps extends TargetMenuProps<ContentReport> {
+interface HideConfirmationSheetProps extends TargetSheetProps<ContentReport> {
   onConfirm: (report: ContentReport) => void;
 }
 

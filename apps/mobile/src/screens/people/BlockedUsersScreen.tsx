@@ -1,22 +1,22 @@
 import { StyleSheet } from 'react-native';
 
 import { useBlockedUsersQuery, useUnblockUser } from '@/api/blocks';
-import { getErrorMessage } from '@/api/errorMessages';
 import type { UserSummary } from '@/api/generated';
+import { hasResults } from '@/api/pagination';
 import { UserRow, UserRowsSkeleton } from '@/components/people/UserRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { showOutcomeToast } from '@/components/ui/outcomeToast';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
-import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
 
 export function BlockedUsersScreen() {
   const query = useBlockedUsersQuery();
-  const hasUsers = query.data?.pages.some((page) => page.results.length > 0);
+  const hasUsers = hasResults(query.data);
 
   return (
     <Screen
@@ -53,13 +53,8 @@ function BlockedUserRow({ user }: { user: UserSummary }) {
   const isOnline = useIsOnline();
   const unblockUser = useUnblockUser();
 
-  async function handleUnblock() {
-    try {
-      await unblockUser.mutateAsync(user.id);
-      showSuccessToast(`Unblocked @${user.handle}`);
-    } catch (error) {
-      showErrorToast(getErrorMessage(error));
-    }
+  function handleUnblock() {
+    showOutcomeToast(unblockUser.mutateAsync(user.id), `Unblocked @${user.handle}`);
   }
 
   return (
@@ -73,7 +68,7 @@ function BlockedUserRow({ user }: { user: UserSummary }) {
           variant="secondary"
           size="compact"
           disabled={!isOnline}
-          onPress={() => void handleUnblock()}
+          onPress={handleUnblock}
         />
       }
     />

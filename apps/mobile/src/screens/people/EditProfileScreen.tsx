@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { invalidatePostQueries } from '@/api/postCache';
-import { profileKeys } from '@/api/profileCache';
+import { invalidateSocialQueries } from '@/api/socialCache';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { useProfileForm } from '@/components/profile/useProfileForm';
 import { Button } from '@/components/ui/Button';
@@ -21,8 +20,7 @@ export function EditProfileScreen({ navigation }: RootStackScreenProps<'EditProf
 
   function handleSaved() {
     // Cached posts, comments and user lists hold copies of the name and the avatar.
-    void invalidatePostQueries(queryClient);
-    void queryClient.invalidateQueries({ queryKey: profileKeys.all });
+    invalidateSocialQueries(queryClient);
     showSuccessToast('Profile saved');
     guard.allowRemoval();
     if (navigation.isFocused()) navigation.goBack();

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createTestUser, mockJson, mockList, renderScreen } from '@/testing';
 import { createTestProfile } from '@/testing/peopleFixtures';
@@ -39,4 +39,15 @@ test("has no Follow button in the current user's row", async () => {
 
   expect(await screen.findByText('Sam')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Follow Sam' })).not.toBeOnTheScreen();
+});
+
+test('reloads the list when the screen regains the focus', async () => {
+  const { navigationRef } = await renderFollowers([]);
+  await screen.findByText('No followers yet');
+  await act(async () => navigationRef.navigate('Search'));
+  mockList('/users/mina-id/followers', [theo]);
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText('@theo')).toBeOnTheScreen();
 });

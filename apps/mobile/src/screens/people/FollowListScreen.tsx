@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StateView } from '@/components/ui/StateView';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
@@ -32,6 +33,7 @@ export function FollowListScreen({ navigation, route }: RootStackScreenProps<'Fo
   const { userId, kind } = route.params;
   const profile = useProfileQuery(userId).data;
   const query = useFollowListQuery(userId, kind);
+  useRefetchOnFocus(query.refetch);
   const isOwnList = useCurrentUser().id === userId;
   const { title, ownMessage, otherUserMessage } = EMPTY_TEXTS[kind];
   const searchAction = { label: 'Find people', onPress: () => navigation.navigate('Search') };

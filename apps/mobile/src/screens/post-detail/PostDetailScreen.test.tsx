@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { postKeys } from '@/api/postCache';
@@ -7,15 +7,18 @@ import {
   API_URL,
   createTestUser,
   mockError,
+  mockNoContent,
   mockPendingResponse,
   mockServer,
   pressButton,
   renderScreen,
+  setOnline,
 } from '@/testing';
 import { createTestPost, mockPostDetail } from '@/testing/postFixtures';
 
 import { PostDetailScreen } from './PostDetailScreen';
 
+const OWN_POST = createTestPost({ author: { ...createTestUser(), handle: 'sam' } });
 const params = { postId: 'post-1' };
 
 async function renderPost(post = createTestPost()) {
@@ -23,6 +26,12 @@ async function renderPost(post = createTestPost()) {
   const context = await renderScreen('PostDetail', PostDetailScreen, { params });
   await screen.findByText(/No comments yet/);
   return context;
+}
+
+async function deletePost() {
+  await pressButton('Post options');
+  await pressButton('Delete post');
+  await pressButton('Delete');
 }
 
 test('a post opens from its cached card before the server responds', async () => {
@@ -108,8 +117,7 @@ test('an ingredient opens its explanation', async () => {
 });
 
 test('the author deletes the post and leaves its screen before the server responds', async () => {
-  const author = { ...createTestUser(), handle: 'sam' };
-  const { getCurrentRoute } = await renderPost(createTestPost({ author }));
+  const { getCurrentRoute } = await renderPost(OWN_POST);
   let routeNameAtRequest: string | undefined;
   mockServer.use(
     http.delete(`${API_URL}/posts/post-1`, () => {
@@ -118,15 +126,34 @@ test('the author deletes the post and leaves its screen before the server respon
     }),
   );
 
-  await pressButton('Post options');
-  await pressButton('Delete post');
-  await pressButton('Delete');
+  await deletePost();
 
   await screen.findByText('Post deleted');
   expect(routeNameAtRequest).toBe('Feed');
 });
 
-test('another user is offered Block in place of Delete', async () => {
+test('an unsent comment does not keep the screen of a deleted post open', async () => {
+  const { getCurrentRoute } = await renderPost(OWN_POST);
+  await userEvent.paste(screen.getByLabelText('Add a comment'), 'Serves two');
+  mockNoContent('/posts/post-1');
+
+  await deletePost();
+
+  await screen.findByText('Post deleted');
+  expect(getCurrentRoute()?.name).toBe('Feed');
+});
+
+test('Report and Block are disabled offline', async () => {
+  await renderPost();
+  setOnline(false);
+
+  await pressButton('Post options');
+
+  expect(await screen.findByRole('button', { name: 'Report post' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Block @mina_cooks' })).toBeDisabled();
+});
+
+test('another user is offered Block instead of Delete', async () => {
   await renderPost();
 
   await pressButton('Post options');

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@/api/account';
 import { useDeleteAccount } from '@/api/accountData';
-import { getErrorMessage } from '@/api/errorMessages';
 import { DeletionSheet } from '@/components/settings/DeletionSheet';
 import { ExportRow } from '@/components/settings/ExportRow';
 import { SettingsSection } from '@/components/settings/SettingsSection';
@@ -11,10 +10,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
+import { showOutcomeToast } from '@/components/ui/outcomeToast';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
-import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useSheet } from '@/components/ui/useSheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
@@ -34,13 +33,8 @@ export function DeleteAccountScreen() {
   const typedHandle = inputText.trim().replace(/^@/, '');
   const canDelete = isOnline && typedHandle.toLowerCase() === handle?.toLowerCase();
 
-  async function handleConfirm() {
-    try {
-      await deleteAccount.mutateAsync(typedHandle);
-      showSuccessToast('Your account is deleted');
-    } catch (error) {
-      showErrorToast(getErrorMessage(error));
-    }
+  function handleConfirm() {
+    showOutcomeToast(deleteAccount.mutateAsync(typedHandle), 'Your account is deleted');
   }
 
   return (
@@ -89,7 +83,7 @@ export function DeleteAccountScreen() {
           </ListCard>
         </SettingsSection>
       </View>
-      <DeletionSheet sheet={sheet} onConfirm={() => void handleConfirm()} />
+      <DeletionSheet sheet={sheet} onConfirm={handleConfirm} />
     </Screen>
   );
 }

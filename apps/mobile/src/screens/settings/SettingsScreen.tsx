@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '@/api/account';
-import { LEGAL_DOCUMENTS } from '@/components/legal/legalDocuments';
+import { LEGAL_TEXTS } from '@/components/legal/legalTexts';
 import { SupportRow } from '@/components/legal/SupportRow';
 import { Avatar } from '@/components/photo/Avatar';
 import { ExportRow } from '@/components/settings/ExportRow';
@@ -79,8 +79,8 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
           {DOCUMENT_NAMES.map((name) => (
             <ListRow
               key={name}
-              icon={LEGAL_DOCUMENTS[name].icon}
-              title={LEGAL_DOCUMENTS[name].title}
+              icon={LEGAL_TEXTS[name].icon}
+              title={LEGAL_TEXTS[name].title}
               onPress={() => navigation.navigate('LegalDocument', { document: name })}
             />
           ))}

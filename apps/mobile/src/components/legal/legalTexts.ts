@@ -3,7 +3,7 @@ import type { RootStackParamList } from '@/navigation/types';
 import type { Tone } from '@/theme';
 import { MEDICAL_DISCLAIMER } from '@/utils/disclaimer';
 
-interface LegalDocument {
+interface LegalText {
   title: string;
   icon: IconName;
   tone: Tone;
@@ -13,7 +13,7 @@ interface LegalDocument {
 
 type DocumentName = RootStackParamList['LegalDocument']['document'];
 
-export const LEGAL_DOCUMENTS: Record<DocumentName, LegalDocument> = {
+export const LEGAL_TEXTS: Record<DocumentName, LegalText> = {
   terms: {
     title: 'Terms of use',
     icon: 'document',

@@ -1,16 +1,16 @@
 import { useCallback, useState } from 'react';
 
-export interface TargetMenuProps<Target> {
+export interface TargetSheetProps<Target> {
   target: Target | null;
   visible: boolean;
   onClose: () => void;
 }
 
 /**
- * The state of one menu that all rows of a list share; a menu inside a recycled row could change
- * its target while open. `target` outlives the menu, for the confirmation that follows it.
+ * The state of one sheet that all rows of a list share; a sheet inside a recycled row could change
+ * its target while open. `target` outlives the sheet, for the action that follows it.
  */
-export function useMenuTarget<Target>() {
+export function useTargetSheet<Target>() {
   const [target, setTarget] = useState<Target | null>(null);
   const [visible, setVisible] = useState(false);
 
@@ -19,6 +19,6 @@ export function useMenuTarget<Target>() {
     setVisible(true);
   }, []);
 
-  const props: TargetMenuProps<Target> = { target, visible, onClose: () => setVisible(false) };
+  const props: TargetSheetProps<Target> = { target, visible, onClose: () => setVisible(false) };
   return { open, props };
 }
