@@ -4,17 +4,19 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const REGULAR_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+// An iPhone 14, and a first-generation iPhone SE.
+const REGULAR_DEVICE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_DEVICE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 // The last variant is the default, in which the scenario continues.
 const VARIANTS = [
-  { colorScheme: 'light', viewport: SMALL_VIEWPORT },
-  { colorScheme: 'dark', viewport: SMALL_VIEWPORT },
-  { colorScheme: 'dark', viewport: REGULAR_VIEWPORT },
-  { colorScheme: 'light', viewport: REGULAR_VIEWPORT },
+  { colorScheme: 'light', device: SMALL_DEVICE },
+  { colorScheme: 'dark', device: SMALL_DEVICE },
+  { colorScheme: 'dark', device: REGULAR_DEVICE },
+  { colorScheme: 'light', device: REGULAR_DEVICE },
 ] as const;
-// Animations run in JavaScript, where Playwright can neither detect nor finish them.
-const ANIMATION_DURATION_MS = 400;
+const LAYOUT_POLL_INTERVAL_MS = 150;
+const STABLE_POLL_COUNT = 2;
+const MAX_POLL_COUNT = 30;
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 // These concern HTML documents and keyboard focus, and have no counterpart in a native view tree.
@@ -40,19 +42,43 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
+function getLayoutSignature(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    const elements = document.querySelectorAll('[role="button"], [role="heading"]');
+    return Array.from(elements, (element) => Math.round(element.getBoundingClientRect().y)).join();
+  });
+}
+
+// Animations run in JavaScript, where Playwright can neither detect nor finish them.
+async function waitForStableLayout(page: Page): Promise<void> {
+  let previousSignature = await getLayoutSignature(page);
+  let stableCount = 0;
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
+    await page.waitForTimeout(LAYOUT_POLL_INTERVAL_MS);
+    const signature = await getLayoutSignature(page);
+    stableCount = signature === previousSignature ? stableCount + 1 : 0;
+    if (stableCount === STABLE_POLL_COUNT) return;
+    previousSignature = signature;
+  }
+  throw new Error(`The layout is still changing after ${MAX_POLL_COUNT} polls`);
+}
+
 /**
  * Writes the current state to `screenshots/<area>/<name>.<color scheme>.<width>.png` in each
  * variant. An accessibility violation fails the scenario without stopping it.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const area = path.parse(test.info().file).name;
-  for (const { colorScheme, viewport } of VARIANTS) {
-    const fileName = `${name}.${colorScheme}.${viewport.width}.png`;
+  const cdpSession = await page.context().newCDPSession(page);
+  for (const { colorScheme, device } of VARIANTS) {
+    const fileName = `${name}.${colorScheme}.${device.viewport.width}.png`;
     await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
+    await page.setViewportSize(device.viewport);
+    await waitForStableLayout(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, area, fileName) });
-    if (viewport === REGULAR_VIEWPORT) {
+    if (device === REGULAR_DEVICE) {
       const violations = await findAccessibilityViolations(page);
       expect.soft(violations, `Accessibility violations in ${fileName}`).toEqual([]);
     }
