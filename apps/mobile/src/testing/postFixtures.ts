@@ -2,7 +2,7 @@ import type { Comment, Post, UserSummary } from '@/api/generated';
 
 import { catalogHandlers } from './catalogFixtures';
 import { createTestUsage } from './factories';
-import { mockJson, mockList } from './mockResponses';
+import { mockJson, mockList, mockPendingResponse } from './mockResponses';
 import { mockServer } from './mockServer';
 import { createTestProfile } from './peopleFixtures';
 
@@ -54,6 +54,7 @@ export function createTestComment({
 /** Serves every request of the Feed screen, for a user who follows somebody. */
 export function mockFeed(posts: Post[]): void {
   mockList('/feed', posts);
+  mockPendingResponse('/meals');
   mockJson('/notifications/unread-count', { unreadCount: 0 });
   mockJson('/users/:userId', createTestProfile());
 }

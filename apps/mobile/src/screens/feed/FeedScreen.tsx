@@ -10,6 +10,7 @@ import { SuggestedAccounts } from '@/components/people/SuggestedAccounts';
 import { PostCard } from '@/components/post/PostCard';
 import { PostMenu } from '@/components/post/PostMenu';
 import { AuthorSkeleton, PostSkeleton } from '@/components/post/PostSkeleton';
+import { FirstMealCard } from '@/components/record/FirstMealCard';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
@@ -31,7 +32,7 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
   return (
     <Screen
       scrollable={false}
-      offlineMessage="Reactions need a connection."
+      offlineMessage="Posts may be out of date."
       header={
         <ScreenHeader
           variant="large"
@@ -57,7 +58,7 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
         keyExtractor={(post) => post.id}
         renderItem={({ item }) => <PostCard post={item} onMenuPress={postMenu.open} />}
         ItemSeparatorComponent={CardSeparator}
-        ListHeaderComponent={SuggestedAccounts}
+        ListHeaderComponent={FeedHeader}
         skeleton={<FeedSkeleton />}
         emptyState={
           <StateView
@@ -69,6 +70,15 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
       />
       <PostMenu {...postMenu.props} />
     </Screen>
+  );
+}
+
+function FeedHeader() {
+  return (
+    <>
+      <FirstMealCard />
+      <SuggestedAccounts />
+    </>
   );
 }
 
