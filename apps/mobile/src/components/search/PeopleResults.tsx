@@ -7,8 +7,13 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StateView } from '@/components/ui/StateView';
 import { spacing } from '@/theme';
 
-export function PeopleResults({ text }: { text: string }) {
-  return text === '' ? <SuggestedPeople /> : <MatchingPeople text={text} />;
+interface PeopleResultsProps {
+  text: string;
+  onSearchPosts: () => void;
+}
+
+export function PeopleResults(props: PeopleResultsProps) {
+  return props.text === '' ? <SuggestedPeople /> : <MatchingPeople {...props} />;
 }
 
 function SuggestedPeople() {
@@ -24,12 +29,16 @@ function SuggestedPeople() {
   );
 }
 
-function MatchingPeople({ text }: { text: string }) {
+function MatchingPeople({ text, onSearchPosts }: PeopleResultsProps) {
   return (
     <UserList
       query={useUserSearchQuery(text)}
       emptyState={
-        <StateView title="Nobody found" message="Check the spelling, or try their handle." />
+        <StateView
+          title="Nobody found"
+          message="Looking for a dish?"
+          action={{ label: 'Search posts instead', onPress: onSearchPosts }}
+        />
       }
     />
   );

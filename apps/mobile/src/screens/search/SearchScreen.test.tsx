@@ -63,6 +63,17 @@ test('searches posts for a tapped example', async () => {
   expect(searchTexts).toEqual(['Tomato']);
 });
 
+test('a text that matches nobody can be searched among posts', async () => {
+  mockSearch('/users', []);
+  mockSearch('/posts', [post]);
+  await renderSearch();
+  enterSearchText('shakshouka');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Search posts instead' }));
+
+  expect(await screen.findByText('Shakshouka')).toBeOnTheScreen();
+});
+
 test('returns to the suggestions when the text is cleared', async () => {
   mockSearch('/users', [theo]);
   await renderSearch();

@@ -39,7 +39,9 @@ export function SearchScreen() {
         />
       );
     }
-    if (scope === 'people') return <PeopleResults text={searchText} />;
+    if (scope === 'people') {
+      return <PeopleResults text={searchText} onSearchPosts={() => setScope('posts')} />;
+    }
     if (searchText === '') return <ExampleSearches onSelect={setInputText} />;
     return <PostResults text={searchText} />;
   }
