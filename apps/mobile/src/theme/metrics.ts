@@ -7,6 +7,8 @@ export const motion = {
   pressDurationMs: 90,
   enterOffset: 8,
   enterDurationMs: 260,
+  pulseScale: 1.35,
+  pulseDurationMs: 260,
 } as const;
 
 export const MIN_TOUCH_TARGET = 44;

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FieldError } from '@/components/ui/FieldError';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { triggerHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -54,6 +55,7 @@ export function GutRecordForm(props: GutRecordFormProps) {
 
   async function saveRecord(values: GutRecordFormValues) {
     if (!hasGutValue(values)) {
+      triggerHaptic('error');
       return;
     }
     const request = toGutRecordInput(values);

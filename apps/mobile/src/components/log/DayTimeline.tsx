@@ -1,3 +1,4 @@
+import { EnterAnimation } from '@/components/ui/EnterAnimation';
 import type { JournalGutRecord, JournalMeal } from '@/state/sync-queue/types';
 import { formatTime } from '@/utils/dateFormat';
 
@@ -13,15 +14,16 @@ function getTimestamp(entry: JournalEntry): number {
 export function DayTimeline({ entries }: { entries: JournalEntry[] }) {
   return [...entries]
     .sort((first, second) => getTimestamp(first) - getTimestamp(second))
-    .map((entry) =>
-      'eatenAt' in entry ? (
-        <MealCard key={entry.id} meal={entry} />
-      ) : (
-        <GutRecordCard
-          key={entry.id}
-          record={entry}
-          caption={`Private · ${formatTime(entry.recordedAt, entry.timezoneOffset)}`}
-        />
-      ),
-    );
+    .map((entry) => (
+      <EnterAnimation key={entry.id}>
+        {'eatenAt' in entry ? (
+          <MealCard meal={entry} />
+        ) : (
+          <GutRecordCard
+            record={entry}
+            caption={`Private · ${formatTime(entry.recordedAt, entry.timezoneOffset)}`}
+          />
+        )}
+      </EnterAnimation>
+    ));
 }

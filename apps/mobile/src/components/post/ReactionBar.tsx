@@ -1,9 +1,11 @@
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import type { Post } from '@/api/generated';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { usePulseAnimation } from '@/components/ui/usePulseAnimation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSetReaction } from '@/hooks/useSetReaction';
 import { createStyleHook, MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
@@ -17,9 +19,21 @@ export function ReactionBar({ post, onCommentPress }: ReactionBarProps) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const setReaction = useSetReaction(post.id);
+  const wantPulse = usePulseAnimation();
+  const savePulse = usePulseAnimation();
   const { counts, isSaved, isWanted } = post;
   const wantColor = isWanted ? 'accent' : 'textSecondary';
   const saveColor = isSaved ? 'brand' : 'textSecondary';
+
+  function toggleWant() {
+    if (!isWanted) wantPulse.start();
+    setReaction('want', !isWanted);
+  }
+
+  function toggleSave() {
+    if (!isSaved) savePulse.start();
+    setReaction('save', !isSaved);
+  }
 
   return (
     <View style={styles.bar}>
@@ -28,10 +42,12 @@ export function ReactionBar({ post, onCommentPress }: ReactionBarProps) {
         aria-label={`Want to eat, ${counts.wants}`}
         aria-checked={isWanted}
         disabled={!isOnline}
-        onPress={() => setReaction('want', !isWanted)}
+        onPress={toggleWant}
         style={[styles.button, styles.wantButton, isWanted && styles.checkedWantButton]}
       >
-        <Icon name={isWanted ? 'heartFilled' : 'heart'} size={18} color={wantColor} />
+        <Animated.View style={wantPulse.style}>
+          <Icon name={isWanted ? 'heartFilled' : 'heart'} size={18} color={wantColor} />
+        </Animated.View>
         <AppText variant="bodySmallStrong" color={wantColor} tabular>
           {counts.wants > 0 ? `Want to eat · ${counts.wants}` : 'Want to eat'}
         </AppText>
@@ -52,10 +68,12 @@ export function ReactionBar({ post, onCommentPress }: ReactionBarProps) {
           aria-label={`Save, ${counts.saves}`}
           aria-checked={isSaved}
           disabled={!isOnline}
-          onPress={() => setReaction('save', !isSaved)}
+          onPress={toggleSave}
           style={styles.button}
         >
-          <Icon name={isSaved ? 'bookmarkFilled' : 'bookmark'} color={saveColor} />
+          <Animated.View style={savePulse.style}>
+            <Icon name={isSaved ? 'bookmarkFilled' : 'bookmark'} color={saveColor} />
+          </Animated.View>
           <AppText variant="bodySmallStrong" color={saveColor} tabular>
             {counts.saves}
           </AppText>
