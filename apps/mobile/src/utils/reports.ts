@@ -11,13 +11,14 @@ export function describePreviousPeriod(unit: PeriodUnit, isInProgress: boolean):
   return isInProgress ? `this time last ${unit}` : `the ${unit} before`;
 }
 
+/** Returns null when the previous period has no meals to compare with. */
 export function describeChange(
   summary: ReportSummary,
   countName: 'mealCount' | 'distinctIngredientCount' | 'weeklyPlantCount',
   previousLabel: string,
-): string {
+): string | null {
   if (summary.previous.mealCount === 0) {
-    return `Nothing logged ${previousLabel}`;
+    return null;
   }
   const difference = Math.round(summary[countName]) - Math.round(summary.previous[countName]);
   if (difference === 0) {
@@ -36,7 +37,7 @@ export function formatGutScore(score: number): string {
 
 export function describePattern({ withIngredient, withoutIngredient }: Pattern): string {
   const isLower = withIngredient.averageComfort < withoutIngredient.averageComfort;
-  return `Comfort tended to be ${isLower ? 'lower' : 'higher'} in the 24 hours after`;
+  return `Comfort tended to be ${isLower ? 'lower' : 'higher'} in the 24 hours after you ate it`;
 }
 
 /** Returns null when no other ingredient was eaten on nearly the same days. */
@@ -45,7 +46,7 @@ export function describeCompanions({ companions }: Pattern): string | null {
     return null;
   }
   const names = companions.map(({ name }) => name.toLowerCase()).join(', ');
-  return `Nearly always eaten with ${names}, so your log can't tell them apart.`;
+  return `Nearly always eaten with ${names}, so your Log can't tell them apart.`;
 }
 
 /** Says what is missing from a report without patterns. */
@@ -56,8 +57,8 @@ export function explainMissingPatterns(report: PatternReport): { title: string; 
   if (observedDayCount < requiredDayCount) {
     const skippedDayCount = ratedDayCount - observedDayCount;
     const sentences = [
-      `Patterns need ${requiredDayCount} days with a comfort score and ingredients logged in the 24 hours before it.`,
-      `You have ${observedDayCount} so far.`,
+      'A day counts when you log ingredients, then score your comfort within 24 hours.',
+      `You have ${observedDayCount} of ${requiredDayCount}.`,
       skippedDayCount > 0 && `${formatCount(skippedDayCount, 'other day')} had only a score.`,
     ];
     return {
@@ -73,6 +74,6 @@ export function explainMissingPatterns(report: PatternReport): { title: string; 
   }
   return {
     title: 'Nothing stands out',
-    message: `We compared ${formatCount(testedIngredientCount, 'ingredient')} over ${observedDayCount} days and saw no difference clearly beyond day-to-day ups and downs. More days make one easier to spot.`,
+    message: `We compared ${formatCount(testedIngredientCount, 'ingredient')} over ${observedDayCount} days. None differs clearly from your usual ups and downs. More days make a pattern easier to spot.`,
   };
 }

@@ -15,6 +15,10 @@ export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
 }
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Returns "1 meal" or "3 meals". The plural of `noun` must end in "s". */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -7,21 +7,25 @@ import { spacing } from '@/theme';
 interface CountCardProps {
   count: number;
   label: string;
-  comparison: string;
+  comparison: string | null;
 }
 
 export function CountCard({ count, label, comparison }: CountCardProps) {
+  const accessibleName = [`${count} ${label}`, comparison].filter(Boolean).join('. ');
+
   return (
-    <Card accessible aria-label={`${count} ${label}. ${comparison}`} style={styles.card}>
+    <Card accessible aria-label={accessibleName} style={styles.card}>
       <AppText variant="title" tabular>
         {count}
       </AppText>
       <AppText variant="bodySmallStrong" maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
-      <AppText variant="caption" style={styles.comparison}>
-        {comparison}
-      </AppText>
+      {comparison !== null && (
+        <AppText variant="caption" style={styles.comparison}>
+          {comparison}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -40,7 +40,7 @@ export function PatternsCard({ report }: { report: PatternReport }) {
         <MissingPatterns report={report} />
       ) : (
         <AppText variant="caption">
-          A pattern is an observation from your log, not a cause or a diagnosis. Raise it with a
+          A pattern is an observation from your Log, not a cause or a diagnosis. Raise it with a
           doctor before you change what you eat.
         </AppText>
       )}

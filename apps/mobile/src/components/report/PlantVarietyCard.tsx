@@ -17,6 +17,11 @@ import { PlantVarietySheet } from './PlantVarietySheet';
 const ICON_SIZE = 24;
 const MAX_ICON_COUNT = 8;
 
+function describeVariety(unit: PeriodUnit, change: string | null): string {
+  if (unit === 'week') return change ?? 'Different plants you ate';
+  return change ? `In an average week. ${change}` : 'In an average week';
+}
+
 interface PlantVarietyCardProps {
   summary: ReportSummary;
   unit: PeriodUnit;
@@ -27,7 +32,7 @@ export function PlantVarietyCard({ summary, unit, previousLabel }: PlantVarietyC
   const sheet = useSheet();
   const plantCount = Math.round(summary.weeklyPlantCount);
   const change = describeChange(summary, 'weeklyPlantCount', previousLabel);
-  const description = unit === 'month' ? `In an average week. ${change}` : change;
+  const description = describeVariety(unit, change);
   const iconNames = [...new Set(summary.plants.map(({ icon }) => icon))].slice(0, MAX_ICON_COUNT);
 
   return (

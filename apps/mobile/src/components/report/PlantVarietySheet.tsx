@@ -10,7 +10,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/text';
+import { capitalizeText, formatCount } from '@/utils/text';
 
 const AMERICAN_GUT_CITATION_KEY = 'mcdonald-2018';
 
@@ -43,7 +43,11 @@ export function PlantVarietySheet({ visible, onClose, plants }: PlantVarietyShee
       <SectionLabel>{`${formatCount(plants.length, 'plant')} in this report`}</SectionLabel>
       <View style={styles.plants}>
         {plants.map(({ name, icon }) => (
-          <Chip key={name} label={name} leading={<FoodIcon name={icon} size={18} />} />
+          <Chip
+            key={name}
+            label={capitalizeText(name)}
+            leading={<FoodIcon name={icon} size={18} />}
+          />
         ))}
       </View>
       <AppText variant="caption">
