@@ -70,6 +70,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={StyleSheet.flatten([
         styles.content,
+        items.length === 0 && styles.placeholderContent,
         { paddingBottom: bottomInset },
         contentContainerStyle,
       ])}
@@ -103,5 +104,6 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen },
+  placeholderContent: { flexGrow: 1 },
   footer: { marginTop: spacing.lg },
 });
