@@ -64,7 +64,7 @@ test('profile of another user', async ({ page, getSeedAccount, openApp }) => {
   await captureWhenVisible(page, "We won't tell them", 'block-confirmation');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await goOffline(page);
-  await captureWhenVisible(page, 'Following needs a connection', 'user-profile-offline');
+  await captureWhenVisible(page, 'Connect to follow people', 'user-profile-offline');
 });
 
 test('unavailable profile', async ({ page, account, apiUrl, getSeedAccount, openApp }) => {

@@ -17,7 +17,7 @@ export function AiPostQuota({ onUpgrade }: { onUpgrade: () => void }) {
   }
   return (
     <View style={styles.row}>
-      <AppText variant="bodySmall">AI-assisted posts</AppText>
+      <AppText variant="bodySmall">AI-assisted posts left</AppText>
       <QuotaBadge usage={usage} />
     </View>
   );

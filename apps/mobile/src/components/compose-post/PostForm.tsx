@@ -101,7 +101,7 @@ export function PostForm({ meal, publishPost, onPublished }: PostFormProps) {
       <ConfirmSheet
         {...guard.sheetProps}
         title="Discard this post?"
-        message="Your caption will be lost. The meal stays in your log."
+        message="Your caption will be lost. The meal stays in your Log."
       />
     </Screen>
   );

@@ -21,7 +21,7 @@ export function PublishStatus({ syncStatus, error }: PublishStatusProps) {
       <Notice
         tone="error"
         icon="error"
-        message="This meal couldn't sync. Fix it in your log, then post it."
+        message="This meal couldn't sync. Fix it in your Log, then post it."
       />
     );
   }

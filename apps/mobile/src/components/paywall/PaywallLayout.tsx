@@ -27,7 +27,7 @@ export function PaywallLayout({ title, mascot, children }: PaywallLayoutProps) {
   return (
     <Screen
       header={!hasHero && <ScreenHeader variant="close" title={title} />}
-      offlineMessage="Purchases need a connection."
+      offlineMessage="Connect to subscribe."
       contentStyle={styles.content}
     >
       {hasHero && (

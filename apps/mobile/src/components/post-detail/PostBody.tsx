@@ -32,8 +32,8 @@ export function PostBody({ post, onCommentPress }: PostBodyProps) {
       <PostSummary post={post} />
       {post.ingredients.length > 0 && (
         <View>
-          <AppText variant="captionStrong" color="brand">
-            Why good for gut? <AppText variant="caption">Tap an ingredient.</AppText>
+          <AppText variant="bodySmallStrong" color="brand">
+            Why good for gut? <AppText variant="bodySmall">Tap an ingredient.</AppText>
           </AppText>
           <ExplainableChips ingredients={post.ingredients} onExplain={setExplainedIngredient} />
         </View>

@@ -32,7 +32,7 @@ export function PostMenu({ target: post, onRemoved, ...sheetProps }: PostMenuPro
         { label: 'Share', icon: 'share', onPress: () => sharePost(post.id) },
         { label: 'Log this meal', icon: 'cutlery', onPress: () => startFromIngredients(post) },
       ]}
-      deletionMessage="Its comments, saves and want-to-eat marks go with it. The meal stays in your log."
+      deletionMessage="Its comments, saves and want-to-eat marks go with it. The meal stays in your Log."
       onDelete={() => handleDelete(post.id)}
       onBlocked={onRemoved}
     />

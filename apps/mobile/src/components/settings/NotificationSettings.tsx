@@ -16,7 +16,7 @@ import { SectionPlaceholder } from './SectionPlaceholder';
 const SOCIAL_SWITCHES = [
   { name: 'comment', icon: 'comment', title: 'Comments' },
   { name: 'follow', icon: 'userPlus', title: 'New followers' },
-  { name: 'save', icon: 'bookmark', title: 'Saves', subtitle: 'Also Want to eat' },
+  { name: 'save', icon: 'bookmark', title: 'Saves', subtitle: 'Includes Want to eat' },
 ] as const;
 
 export function NotificationSettings() {
@@ -58,7 +58,7 @@ export function NotificationSettings() {
         ))}
       </ListCard>
       <AppText variant="caption">
-        {"Comments, follows and saves go to your inbox in the app. They don't ring your phone."}
+        Comments, follows and saves show up under the bell in your Feed, without a phone alert.
       </AppText>
     </>
   );

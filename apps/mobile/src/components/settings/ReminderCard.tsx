@@ -46,7 +46,7 @@ export function ReminderCard({ prefs, onChange, disabled }: ReminderCardProps) {
         <SwitchRow
           icon="bell"
           title="Daily reminder"
-          subtitle="To log a meal"
+          subtitle="A nudge to log a meal"
           value={prefs.reminder}
           onValueChange={(isEnabled) => void setReminderEnabled(isEnabled)}
           disabled={disabled}

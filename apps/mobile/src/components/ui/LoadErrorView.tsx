@@ -8,11 +8,7 @@ export function LoadErrorView({ onRetry }: { onRetry: () => unknown }) {
 
   if (!isOnline) {
     return (
-      <StateView
-        mascot="error"
-        title="No connection"
-        message="This will load as soon as you're back online."
-      />
+      <StateView mascot="error" title="No connection" message="This loads once you're online." />
     );
   }
 
@@ -20,7 +16,7 @@ export function LoadErrorView({ onRetry }: { onRetry: () => unknown }) {
     <StateView
       mascot="error"
       title="That didn't load"
-      message="Something went wrong on the way. Please try again."
+      message="Check your connection, or give it a moment and try again."
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

@@ -43,7 +43,7 @@ export function ComposePostScreen({ route, navigation }: RootStackScreenProps<'C
         <StateView
           mascot="error"
           title="Meal not found"
-          message="It's no longer in your log."
+          message="It's no longer in your Log."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       );

@@ -85,12 +85,7 @@ function DraftForm({ draft }: { draft: MealDraft }) {
   );
 
   return (
-    <Screen
-      edgeToEdge
-      padded={false}
-      footer={footer}
-      offlineMessage="AI and posting need a connection."
-    >
+    <Screen edgeToEdge padded={false} footer={footer} offlineMessage="Save now, post later.">
       <ReviewHeader meal={meal} localPhoto={draft.localPhoto} />
       <View style={styles.content}>
         <MealFields form={form} onNameFocus={closeSuggestions} />

@@ -54,7 +54,7 @@ export function ModerationQueueScreen() {
     <Screen
       scrollable={false}
       header={<ScreenHeader title="Moderation queue" />}
-      offlineMessage="Moderating needs a connection."
+      offlineMessage="Connect to moderate."
     >
       <PagedList
         query={query}

@@ -22,7 +22,7 @@ export function BlockedUsersScreen() {
     <Screen
       scrollable={false}
       header={<ScreenHeader title="Blocked users" />}
-      offlineMessage="Unblocking needs a connection."
+      offlineMessage="Connect to unblock."
     >
       <PagedList
         query={query}

@@ -44,7 +44,7 @@ function OtherUserProfile({ userId }: { userId: string }) {
       header={
         <ScreenHeader title={`@${profile.handle}`} trailing={<ProfileMenu user={profile} />} />
       }
-      offlineMessage="Following needs a connection."
+      offlineMessage="Connect to follow people."
     >
       <ProfilePosts userId={userId} onRefresh={query.refetch}>
         <ProfileIdentity

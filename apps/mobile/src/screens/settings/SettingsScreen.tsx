@@ -26,7 +26,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
   return (
     <Screen
       header={<ScreenHeader title="Settings" />}
-      offlineMessage="Changes need a connection."
+      offlineMessage="Connect to make changes."
       contentStyle={styles.content}
     >
       <ListCard>
