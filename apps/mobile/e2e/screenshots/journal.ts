@@ -58,6 +58,25 @@ test('Log without entries', async ({ page, account, openApp }) => {
   await pressButton(page, 'How does your gut feel?');
   await pressButton(page, 'Save');
   await captureScreen(page, 'gut-record-empty');
+  await pressButton(page, /^Date and time/);
+  await captureText(page, 'Done', 'date-time');
+  await pressButton(page, 'Done');
+  await page.getByRole('textbox', { name: 'Note' }).fill(LONG_NOTE.repeat(4));
+  await captureText(page, '300 characters', 'gut-record-note-too-long');
+  await pressButton(page, 'Back');
+  await captureText(page, 'Keep editing', 'gut-record-discard');
+});
+
+test('empty day in the past', async ({ page, account, openApp }) => {
+  await createMeal(account);
+  await openApp(account);
+  await openLog(page);
+  await pressButton(page, /calendar$/);
+  await pressButton(page, 'Previous month');
+  await pressButton(page, / 15$/);
+  await captureText(page, 'Nothing on this day', 'log-empty-past-day');
+  await pressButton(page, 'Add a meal');
+  await captureText(page, 'Adding to', 'record-past-day');
 });
 
 test('Log that does not load', async ({ page, account, openApp, apiUrl }) => {

@@ -110,6 +110,26 @@ test('hidden post with long text', async ({ page, createAccount, openApp, apiUrl
   await page.getByRole('textbox', { name: 'Add a comment' }).fill(LONG_TEXT.repeat(5));
   await page.getByText('Hidden', { exact: true }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'comment-too-long');
+  await getButton(page, 'Back').click();
+  await captureText(page, 'Discard your comment?', 'comment-discard');
+});
+
+test('post without comments', async ({ page, account, openApp }) => {
+  const post = await createPost(account, { visibility: 'followers' });
+  await openApp(account, { path: `/posts/${post.id}` });
+  await captureText(page, 'No comments yet', 'post-no-comments');
+});
+
+test.describe('rendering error', () => {
+  test.use({ allowsPageErrors: true });
+
+  test('error boundary', async ({ page, account, openApp, apiUrl }) => {
+    await page.route(`${apiUrl}/feed*`, (route) =>
+      route.fulfill({ json: { results: [{ id: 'malformed' }], nextCursor: null } }),
+    );
+    await openApp(account);
+    await captureText(page, 'Something went wrong', 'error-boundary');
+  });
 });
 
 test('compose', async ({ page, account, openApp }) => {
