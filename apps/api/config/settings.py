@@ -181,17 +181,18 @@ GOOGLE_PLAY_ALLOW_TEST_PURCHASES: bool = env.bool("GOOGLE_PLAY_ALLOW_TEST_PURCHA
 
 # HTTP API
 
-THROTTLE_RATES: dict[str, str | None] = {
-    "sign_in": "60/hour",
-    "uploads": "300/hour",
-    "analyses": "200/hour",
-    "explanations": "200/hour",
-    "comments": "120/hour",
-    "reactions": "1000/hour",
-    "follows": "300/hour",
-    "content_reports": "60/hour",
-    "exports": "30/hour",
-    "purchases": "120/hour",
+# Requests per clock hour for each `throttle_scope`. None disables a limit.
+THROTTLE_RATES: dict[str, int | None] = {
+    "sign_in": 60,
+    "uploads": 300,
+    "analyses": 200,
+    "explanations": 200,
+    "comments": 120,
+    "reactions": 1000,
+    "follows": 300,
+    "content_reports": 60,
+    "exports": 30,
+    "purchases": 120,
 }
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["bellyleaf.accounts.authentication.BearerAuthentication"],
@@ -202,7 +203,6 @@ REST_FRAMEWORK = {
     "DEFAULT_PARSER_CLASSES": ["bellyleaf.common.parsers.BoundedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["bellyleaf.common.renderers.PydanticJSONRenderer"],
     "DEFAULT_THROTTLE_CLASSES": ["bellyleaf.common.throttling.WriteRateThrottle"],
-    "DEFAULT_THROTTLE_RATES": THROTTLE_RATES,
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "bellyleaf.common.error_handlers.handle_api_exception",

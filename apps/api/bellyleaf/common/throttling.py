@@ -29,7 +29,7 @@ class HourlyRateThrottle(BaseThrottle):
         client_id = request.user.pk or self.get_ident(request)
         key = f"throttle:{scope}:{client_id}:{int(time.time() // WINDOW_SECONDS)}"
         cache.add(key, 0, timeout=2 * WINDOW_SECONDS)
-        return cache.incr(key) <= int(rate.removesuffix("/hour"))
+        return cache.incr(key) <= rate
 
     def wait(self) -> float:
         return WINDOW_SECONDS - time.time() % WINDOW_SECONDS
