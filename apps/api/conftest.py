@@ -64,6 +64,12 @@ def avatar(user, photo):
 
 
 @pytest.fixture
-def model_endpoint(settings):
+def http_router():
+    """Intercepts every httpx request, and fails on one that has no mock."""
     with respx.mock(assert_all_called=False) as router:
-        yield router.post(f"{settings.MODEL_ENDPOINT_URL}/chat/completions")
+        yield router
+
+
+@pytest.fixture
+def model_endpoint(settings, http_router):
+    return http_router.post(f"{settings.MODEL_ENDPOINT_URL}/chat/completions")

@@ -2,7 +2,6 @@ import socket
 from contextlib import ExitStack, closing
 
 import pytest
-import respx
 from aiosmtpd.controller import Controller
 
 from bellyleaf.accounts.tests.conftest import apple_routes, apple_settings
@@ -25,12 +24,6 @@ MODEL_REPLY = {
     "ingredients": [build_estimated_ingredient()],
     "text": "Relish contains fiber.",
 }
-
-
-@pytest.fixture
-def http_router():
-    with respx.mock(assert_all_called=False) as router:
-        yield router
 
 
 @pytest.fixture

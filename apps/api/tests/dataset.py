@@ -1,7 +1,6 @@
 """One account with a row of every kind, so that each route has something to return or change."""
 
 from dataclasses import dataclass
-from io import BytesIO
 from uuid import UUID
 
 from bellyleaf.accounts.models import Role, User
@@ -11,11 +10,10 @@ from bellyleaf.gut_records.tests.factories import GutRecordFactory
 from bellyleaf.meals.tests.factories import IngredientFactory
 from bellyleaf.meals.tests.support import build_row, post_analysis, put_meal
 from bellyleaf.moderation.services import create_report
-from bellyleaf.photo_storage.services import store_photo
 from bellyleaf.posts.services import create_comment
 from bellyleaf.posts.tests.factories import PostFactory, ReactionFactory
 from bellyleaf.relationships.tests.factories import BlockFactory, FollowFactory
-from tests.support import create_jpeg
+from tests.support import create_photo
 
 
 @dataclass(frozen=True)
@@ -41,7 +39,7 @@ def create_dataset(create_client):
     BlockFactory(blocker=user)
 
     client = create_client(user)
-    photo = _create_photo(user)
+    photo = create_photo(user)
     analysis_id = post_analysis(client, photo).json()["analysisId"]
     meal = put_meal(
         client, photoKey=photo.id, analysisId=analysis_id, ingredients=[build_row(amount=150)]
@@ -59,7 +57,7 @@ def create_dataset(create_client):
     return Dataset(
         user=user,
         other_user=other_user,
-        unanalyzed_photo_key=_create_photo(user).id,
+        unanalyzed_photo_key=create_photo(user).id,
         analysis_id=analysis_id,
         outdated_meal_id=meal["id"],
         gut_record_id=gut_record.id,
@@ -69,10 +67,6 @@ def create_dataset(create_client):
         report_id=report.id,
         ingredient_key=_register_ingredient("relish"),
     )
-
-
-def _create_photo(user):
-    return store_photo(user.id, BytesIO(create_jpeg()))
 
 
 def _register_ingredient(ingredient_key):

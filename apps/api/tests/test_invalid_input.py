@@ -120,13 +120,13 @@ def test_charset_causes_no_server_error(valid_requests, charset):
     assert find_server_errors(requests) == []
 
 
-def test_malformed_content_type_is_refused(api_process):
+def test_malformed_content_type_is_rejected(api_process):
     headers = {"Content-Type": "application/json; name*=unknown''%41"}
 
     assert api_process.client.post("/auth/email/request", headers=headers).status_code == 400
 
 
-def test_deeply_nested_json_is_refused(json_requests):
+def test_deeply_nested_json_is_rejected(json_requests):
     body = b"[" * 2 * MAX_JSON_DEPTH + b"]" * 2 * MAX_JSON_DEPTH
 
     assert get_error_codes(replace(request, body=body) for request in json_requests) == {
@@ -143,32 +143,32 @@ def test_deeply_nested_json_is_refused(json_requests):
         "a@\u05d0a.example.com",
     ],
 )
-def test_address_that_smtp_cannot_encode_is_refused(anonymous_client, email):
+def test_address_that_smtp_cannot_encode_is_rejected(anonymous_client, email):
     response = anonymous_client.post("/auth/email/request", {"email": email})
 
     assert response.status_code == 400
 
 
-def test_oversized_json_is_refused(json_requests):
+def test_oversized_json_is_rejected(json_requests):
     requests = [replace(request, body=b" " * (MAX_JSON_BYTES + 1)) for request in json_requests]
 
     assert get_error_codes(requests) == {"request_too_large"}
 
 
-def test_valid_photo_in_an_oversized_upload_is_refused(valid_requests):
+def test_valid_photo_in_an_oversized_upload_is_rejected(valid_requests):
     request = valid_requests["uploadPhoto"]
     body = request.body + b" " * 2 * MAX_PHOTO_BYTES
 
     assert get_error_codes([replace(request, body=body)]) == {"photo_too_large"}
 
 
-def test_truncated_upload_is_refused(valid_requests):
+def test_truncated_upload_is_rejected(valid_requests):
     request = replace(valid_requests["uploadPhoto"], body=encode_upload(b"\xff\xd8")[:-20])
 
     assert send_isolated_request(request).status_code == 400
 
 
-def test_photo_with_damaged_exif_is_refused(valid_requests):
+def test_photo_with_damaged_exif_is_rejected(valid_requests):
     exif = Image.Exif()
     exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
     # The text of Make (0x010F) moves to XResolution (0x011A), which must hold a number.
@@ -178,7 +178,7 @@ def test_photo_with_damaged_exif_is_refused(valid_requests):
     assert get_error_codes([replace(valid_requests["uploadPhoto"], body=body)]) == {"photo_invalid"}
 
 
-def test_range_of_a_century_is_refused(valid_requests):
+def test_range_of_a_century_is_rejected(valid_requests):
     requests = [
         replace(request, query={"startDate": "2000-01-01", "endDate": "2099-12-31"})
         for request in valid_requests.values()
@@ -188,7 +188,7 @@ def test_range_of_a_century_is_refused(valid_requests):
     assert get_error_codes(requests) == {"validation_error"}
 
 
-def test_malformed_cursor_is_refused(valid_requests):
+def test_malformed_cursor_is_rejected(valid_requests):
     requests = [
         replace(request, query=request.query | {"cursor": "1.2.3"})
         for request in valid_requests.values()

@@ -15,6 +15,7 @@ from bellyleaf.photo_storage.models import Photo
 from bellyleaf.posts.models import Post
 from bellyleaf.posts.tests.factories import CommentFactory
 from tests.operations import send_request
+from tests.support import get_error
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -123,4 +124,4 @@ def test_write_of_an_account_purged_meanwhile_is_unauthenticated(dataset, valid_
     with connection.execute_wrapper(interruption):
         response = send_request(valid_requests["saveGutRecord"])
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+    assert get_error(response) == (401, "unauthenticated")

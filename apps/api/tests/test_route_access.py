@@ -37,7 +37,7 @@ def build_path(route):
 
 
 def find_routes_without_error(get_client, error_code):
-    """Return each route on which at least one method does not answer with `error_code`."""
+    """Return each route on which at least one method does not return `error_code`."""
     return {
         route
         for route in list_routes(get_resolver().url_patterns)

@@ -5,7 +5,6 @@ import subprocess
 import time
 from collections import Counter
 from contextlib import suppress
-from io import BytesIO
 from threading import Thread
 
 import pytest
@@ -13,11 +12,10 @@ import redis
 
 from bellyleaf.accounts.sessions import start_session
 from bellyleaf.common.throttling import WINDOW_SECONDS
-from bellyleaf.photo_storage.services import store_photo
 from bellyleaf.posts.tests.factories import PostFactory
 from dev.fake_model.server import FakeModelServer
 from tests.processes import HOST, create_auth_headers, find_free_port, receive_event, wait_until
-from tests.support import create_jpeg, run_in_parallel
+from tests.support import create_photo, run_in_parallel
 
 
 def is_redis_ready(url):
@@ -84,7 +82,7 @@ def test_comment_reaches_a_socket_on_the_other_process(processes, user, other_us
 
 
 def test_daily_quota_holds_across_processes(processes, user):
-    bodies = [{"photoKey": str(store_photo(user.id, BytesIO(create_jpeg())).id)} for _ in range(20)]
+    bodies = [{"photoKey": str(create_photo(user).id)} for _ in range(20)]
 
     status_counts = post_to_both(processes, "/meals/analyze", bodies, user)
 

@@ -3,7 +3,6 @@
 import os
 import subprocess
 import sys
-import time
 from contextlib import contextmanager
 
 import pytest
@@ -12,20 +11,12 @@ from django.db import connection
 from bellyleaf.account_data.deletion import get_deleted_users
 from bellyleaf.account_data.tasks import purge_account, run_daily_cleanup
 from bellyleaf.account_data.tests.support import read_stored_data
+from tests.processes import wait_until
 from tests.support import create_photo
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
-TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.01
 PHOTO_COUNT = 300
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate is false after {TIMEOUT_SECONDS} seconds"
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 def is_purge_complete():

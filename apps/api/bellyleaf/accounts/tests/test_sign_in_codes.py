@@ -143,7 +143,8 @@ def test_sixth_request_for_an_address_is_rate_limited(anonymous_client):
     assert (response.status_code, response.json()["limitType"]) == (429, "rate")
 
 
-def test_ip_rate_limit_ignores_an_untrusted_forwarded_header(anonymous_client):
+def test_ip_rate_limit_ignores_an_untrusted_forwarded_header(anonymous_client, time_machine):
+    time_machine.move_to(timezone.now(), tick=False)
     for index in range(60):
         request_code(anonymous_client, f"user{index}@example.com")
 

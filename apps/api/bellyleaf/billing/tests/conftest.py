@@ -1,7 +1,6 @@
 import json
 
 import pytest
-import respx
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 from bellyleaf.billing.tests.app_store_data import APP_APPLE_ID
@@ -16,10 +15,8 @@ from bellyleaf.billing.tests.google_play_data import (
 
 
 @pytest.fixture(autouse=True)
-def http_router():
-    """Intercepts every httpx request, and fails on one that has no mock."""
-    with respx.mock(assert_all_called=False) as router:
-        yield router
+def mocked_network(http_router):
+    """No billing test may send a request to a store."""
 
 
 @pytest.fixture

@@ -1,4 +1,5 @@
 import pytest
+from django.utils import timezone
 
 from bellyleaf.moderation.models import ContentReport
 from bellyleaf.moderation.tests.support import (
@@ -93,7 +94,9 @@ def test_id_of_another_target_type_is_not_found(other_client, post):
     assert send_report(other_client, post, targetType="comment").status_code == 404
 
 
-def test_61st_report_in_an_hour_is_rate_limited(other_client, post):
+def test_61st_report_in_an_hour_is_rate_limited(other_client, post, time_machine):
+    time_machine.move_to(timezone.now(), tick=False)
+
     responses = [send_report(other_client, post) for _ in range(61)]
 
     assert [response.status_code for response in responses[-2:]] == [204, 429]
