@@ -5,15 +5,13 @@ import { http, HttpResponse } from 'msw';
 import { getSession } from '@/state/sessionStore';
 import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
 import { API_URL, createTestUser, mockServer, renderHookWithProviders } from '@/testing';
-import { createTestMeal } from '@/testing/mealFixtures';
+import { createSaveOperation, createTestMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';
 
 import { flushSyncQueue, useSyncRunner } from './useSyncRunner';
 
 function enqueuePhotoMeal() {
-  const meal = createTestMeal({ photoKey: null });
-  const save = { meal, localPhoto: 'lunch.jpg', shouldReanalyze: false };
-  return enqueueOperation({ type: 'saveMeal', entryId: meal.id, ...save });
+  return enqueueOperation(createSaveOperation(createTestMeal(), { localPhoto: 'lunch.jpg' }));
 }
 
 test('the local photo is deleted once its meal is on the server', async () => {

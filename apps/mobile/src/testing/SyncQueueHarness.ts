@@ -9,7 +9,7 @@ import type { MealSave, Snapshot, SyncOperation, SyncTransport } from '@/state/s
 
 import { FakeJournalServer } from './FakeJournalServer';
 import { createTestGutRecord } from './gutRecordFixtures';
-import { createTestMeal } from './mealFixtures';
+import { createSaveOperation, createTestMeal } from './mealFixtures';
 
 type PendingRequest = {
   name: keyof SyncTransport;
@@ -45,16 +45,11 @@ export class SyncQueueHarness {
   }
 
   saveMeal(fields: Partial<Meal>, options: Partial<MealSave> = {}): void {
-    const save = {
-      meal: createTestMeal(fields),
-      localPhoto: null,
-      shouldReanalyze: false,
-      ...options,
-    };
+    const save = createSaveOperation(createTestMeal(fields), options);
     if (save.localPhoto) {
       this.localPhotos.add(save.localPhoto);
     }
-    this.enqueueOperation({ type: 'saveMeal', entryId: save.meal.id, ...save });
+    this.enqueueOperation(save);
   }
 
   saveGutRecord(fields: Partial<GutRecord>): void {

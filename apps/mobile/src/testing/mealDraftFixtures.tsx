@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import type { ElementType } from 'react';
 
@@ -76,4 +76,10 @@ export async function renderDraftScreen(Screen: ElementType, draft: MealDraft) {
   const result = await renderScreen(draft.routeName, DraftScreen, { params: { mealId } });
   await act(async () => putDraft(draft));
   return result;
+}
+
+/** Waits for a screen with a `mealId` parameter, and returns that meal's draft. */
+export async function findRouteDraft(getCurrentRoute: () => { params?: object } | undefined) {
+  await waitFor(() => expect(getCurrentRoute()?.params).toHaveProperty('mealId'));
+  return getDraft((getCurrentRoute()?.params as { mealId: string }).mealId);
 }

@@ -1,4 +1,5 @@
 import type { Meal } from '@/api/generated';
+import type { MealSave, SaveMealOperation } from '@/state/sync-queue/types';
 
 export function createTestMeal(overrides: Partial<Meal> = {}): Meal {
   return {
@@ -35,6 +36,20 @@ export function createTestMeal(overrides: Partial<Meal> = {}): Meal {
       },
     ],
     createdAt: '2027-01-09T12:45:00Z',
+    ...overrides,
+  };
+}
+
+export function createSaveOperation(
+  meal: Meal,
+  overrides: Partial<MealSave> = {},
+): SaveMealOperation {
+  return {
+    type: 'saveMeal',
+    entryId: meal.id,
+    meal,
+    localPhoto: null,
+    shouldReanalyze: false,
     ...overrides,
   };
 }

@@ -2,10 +2,10 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { PhotoButton } from '@/components/review/PhotoButton';
-import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
+import { putDraft } from '@/state/meal-drafts/mealDraftStore';
 import { openRecordSheet } from '@/state/recordSheetStore';
 import { pressButton, renderWithProviders } from '@/testing';
-import { createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
+import { createEmptyDraft, findRouteDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
 
 import { RecordSheet } from './RecordSheet';
 
@@ -23,12 +23,7 @@ async function renderWithInterruptedCamera(element: ReactElement) {
     await rerenderAsync(<RecordSheet key="restarted" />);
   }
 
-  async function findOpenedDraft() {
-    await waitFor(() => expect(getCurrentRoute()?.params).toHaveProperty('mealId'));
-    return getDraft((getCurrentRoute()?.params as { mealId: string }).mealId);
-  }
-
-  return { takePhotoAndRestart, findOpenedDraft };
+  return { takePhotoAndRestart, findOpenedDraft: () => findRouteDraft(getCurrentRoute) };
 }
 
 test('a recovered photo is analyzed as a meal of the day that was selected', async () => {

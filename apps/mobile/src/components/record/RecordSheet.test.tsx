@@ -5,7 +5,12 @@ import { getDraft, putDraft } from '@/state/meal-drafts/mealDraftStore';
 import { openRecordSheet } from '@/state/recordSheetStore';
 import { enqueueOperation } from '@/state/sync-queue/syncQueueStore';
 import { createFakeServices, pressButton, renderWithProviders, setOnline } from '@/testing';
-import { createAiMeal, createEmptyDraft, mockMealEntryApi } from '@/testing/mealDraftFixtures';
+import {
+  createAiMeal,
+  createEmptyDraft,
+  findRouteDraft,
+  mockMealEntryApi,
+} from '@/testing/mealDraftFixtures';
 
 import { RecordSheet } from './RecordSheet';
 
@@ -21,11 +26,7 @@ async function renderOpenSheet({ date, photoPicker }: SheetOptions = {}) {
   await act(async () => openRecordSheet(date));
   await screen.findByText('Analyses left');
 
-  async function findOpenedDraft() {
-    await waitFor(() => expect(getCurrentRoute()?.params).toHaveProperty('mealId'));
-    return getDraft((getCurrentRoute()?.params as { mealId: string }).mealId);
-  }
-  return { findOpenedDraft, services };
+  return { findOpenedDraft: () => findRouteDraft(getCurrentRoute), services };
 }
 
 beforeEach(() => mockMealEntryApi({ usedCount: 2, frequentMeals: [createAiMeal()] }));

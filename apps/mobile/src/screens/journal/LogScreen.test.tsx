@@ -4,10 +4,9 @@ import { http, HttpResponse } from 'msw';
 import { Dimensions } from 'react-native';
 
 import { enqueueOperation, useSyncQueueStore } from '@/state/sync-queue/syncQueueStore';
-import type { SyncOperation } from '@/state/sync-queue/types';
 import { API_URL, mockServer, pressButton, renderScreen, setOnline } from '@/testing';
 import { createTestGutRecord } from '@/testing/gutRecordFixtures';
-import { createTestMeal } from '@/testing/mealFixtures';
+import { createSaveOperation, createTestMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';
 
 import { LogScreen } from './LogScreen';
@@ -22,13 +21,7 @@ const LUNCH = createTestMeal({
   eatenAt: '2027-01-09T12:00:00Z',
   localDate: '2027-01-09',
 });
-const SAVE_LUNCH: SyncOperation = {
-  type: 'saveMeal',
-  entryId: LUNCH.id,
-  meal: LUNCH,
-  localPhoto: null,
-  shouldReanalyze: false,
-};
+const SAVE_LUNCH = createSaveOperation(LUNCH);
 
 function renderLog(date?: string) {
   return renderScreen('Log', LogScreen, { params: { date } });

@@ -13,7 +13,7 @@ import {
   setOnline,
 } from '@/testing';
 import { catalogHandlers } from '@/testing/catalogFixtures';
-import { createTestMeal } from '@/testing/mealFixtures';
+import { createSaveOperation, createTestMeal } from '@/testing/mealFixtures';
 import { mockJournalApi } from '@/testing/mockJournalApi';
 
 import { MealDetailScreen } from './MealDetailScreen';
@@ -108,13 +108,9 @@ test('a failed Update shows its reason', async () => {
 
 test('an unsynced meal with amounts says that its ranges follow the sync', async () => {
   await renderMeal();
-  const save = {
-    meal: createTestMeal({ id: MEAL_ID, nutrition: null }),
-    localPhoto: null,
-    shouldReanalyze: false,
-  };
+  const meal = createTestMeal({ id: MEAL_ID, nutrition: null });
 
-  await act(() => enqueueOperation({ type: 'saveMeal', entryId: MEAL_ID, ...save }));
+  await act(() => enqueueOperation(createSaveOperation(meal)));
 
   expect(await screen.findByText(/once the meal syncs/)).toBeOnTheScreen();
 });
