@@ -1,5 +1,14 @@
-import { expect, getButton, goOffline, goOnline, pickPhoto, restartApp, test } from './support';
-import { createMeal, listMeals } from './support/journal';
+import {
+  dropNextResponse,
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  pickPhoto,
+  restartApp,
+  test,
+} from './support';
+import { createMeal, listMeals, openLog } from './support/journal';
 import {
   findRowNumberByAmount,
   getAmountField,
@@ -9,6 +18,7 @@ import {
   startManualEntry,
   takeMealPhoto,
 } from './support/meals';
+import { createPost } from './support/posts';
 
 test('acceptance check 1: a saved photo meal is in the Log and leaves 4/5 analyses', async ({
   page,
@@ -128,14 +138,7 @@ test('a retry after a lost response is not charged again', async ({
   openApp,
   apiUrl,
 }) => {
-  await page.route(
-    `${apiUrl}/meals/analyze`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, `${apiUrl}/meals/analyze`);
   await openApp(account);
   await takeMealPhoto(page);
 
@@ -214,7 +217,7 @@ test('an edit can change the photo and keeps the date of another time zone', asy
     timezoneOffset: 60,
   });
   await openApp(account);
-  await page.getByRole('tab', { name: 'Log' }).click();
+  await openLog(page);
   await getButton(page, /^Chickpea curry/).click();
 
   await getButton(page, /^Edit/).click();
@@ -225,4 +228,41 @@ test('an edit can change the photo and keeps the date of another time zone', asy
 
   await expect.poll(() => listMeals(account)).not.toMatchObject([{ photoKey }]);
   expect(await listMeals(account)).toMatchObject([{ localDate, photoKey: expect.any(String) }]);
+});
+
+test("saving a post's meal returns to the comment that was being typed", async ({
+  page,
+  account,
+  createAccount,
+  openApp,
+}) => {
+  const post = await createPost(await createAccount());
+  const commentField = page.getByRole('textbox', { name: /comment/i });
+  await openApp(account, { path: `/posts/${post.id}` });
+  await commentField.fill('Making this tonight');
+
+  await getButton(page, 'Log this meal').click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Saved to your Log')).toBeVisible();
+  await expect(commentField).toHaveValue('Making this tonight');
+});
+
+test('an analysis that was charged but not applied can be used at the limit', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const photoKey = await account.api.uploadPhoto();
+  await account.api.post('/meals/analyze', { photoKey });
+  await createMeal(account, { photoKey, ingredients: [] });
+  await account.api.setUsage({ analyses: 5 });
+  await openApp(account);
+  await openLog(page);
+
+  await getButton(page, /^Chickpea curry/).click();
+  await getButton(page, 'Use the AI estimate').click();
+  await getButton(page, 'Save').click();
+
+  await expect.poll(() => listMeals(account)).toMatchObject([{ source: 'ai' }]);
 });

@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, goOffline, goOnline, pickPhoto, restartApp, test } from './support';
+import {
+  dropNextResponse,
+  expect,
+  getButton,
+  goOffline,
+  goOnline,
+  pickPhoto,
+  restartApp,
+  test,
+} from './support';
 import { createMeal, listGutRecords, listMeals, openLog } from './support/journal';
 
 async function saveGutRecord(page: Page, linkedMealName?: string) {
@@ -66,14 +75,7 @@ test('a cold start without a network shows the cached Log and the banner', async
 });
 
 test('a lost response makes one record', async ({ page, account, openApp, apiUrl }) => {
-  await page.route(
-    `${apiUrl}/gut-records/*`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, `${apiUrl}/gut-records/*`);
   await openApp(account);
   await openLog(page);
 

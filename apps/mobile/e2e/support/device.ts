@@ -51,6 +51,15 @@ export async function goOnline(page: Page): Promise<void> {
   await page.context().setOffline(false);
 }
 
+/** Delivers the next request for `url` to the server, and fails it in the app. */
+export async function dropNextResponse(page: Page, url: string): Promise<void> {
+  async function dropResponse(route: Route): Promise<void> {
+    await route.fetch();
+    await route.abort();
+  }
+  await page.route(url, dropResponse, { times: 1 });
+}
+
 /** Discards the app's memory and keeps its storage, online or offline. */
 export async function restartApp(page: Page): Promise<void> {
   await page.goto('/');

@@ -45,15 +45,7 @@ function MealChip({
     <View style={styles.chip}>
       <Chip
         label={`${getMealTitle(meal)} · ${timeLabel}`}
-        leading={
-          <MealImage
-            photoKey={meal.photoKey}
-            localPhoto={meal.localPhoto}
-            icons={meal.ingredients.map(({ icon }) => icon)}
-            size="thumbnail"
-            style={styles.image}
-          />
-        }
+        leading={<MealImage meal={meal} size="thumbnail" style={styles.image} />}
         tone="gutData"
         selected={isLinked}
         onPress={() =>

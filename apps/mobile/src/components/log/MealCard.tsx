@@ -30,15 +30,7 @@ export function MealCard({ meal }: { meal: JournalMeal }) {
   return (
     <EntryCard
       entry={meal}
-      image={
-        <MealImage
-          photoKey={meal.photoKey}
-          localPhoto={meal.localPhoto}
-          icons={meal.ingredients.map(({ icon }) => icon)}
-          size="thumbnail"
-          style={StyleSheet.absoluteFill}
-        />
-      }
+      image={<MealImage meal={meal} size="thumbnail" style={StyleSheet.absoluteFill} />}
       caption={`${MEAL_TYPE_LABELS[meal.mealType]} · ${formatTime(meal.eatenAt, meal.timezoneOffset)}`}
       title={getMealTitle(meal)}
       details={describeNutrition(meal)}

@@ -17,9 +17,7 @@ export function MealHero({ meal }: { meal: JournalMeal }) {
 
   return (
     <MealImage
-      photoKey={meal.photoKey}
-      localPhoto={meal.localPhoto}
-      icons={meal.ingredients.map(({ icon }) => icon)}
+      meal={meal}
       size={size}
       accessibilityLabel={getMealTitle(meal)}
       style={{ height, borderRadius: radius.photo }}

@@ -4,23 +4,32 @@ import { Photo } from '@/components/photo/Photo';
 import { FoodPlate } from '@/components/ui/FoodPlate';
 
 interface MealImageProps {
-  photoKey: string | null;
-  localPhoto?: string | null;
-  /** The ingredients' food icons, drawn on a plate when there is no photo. */
-  icons: readonly (string | null)[];
+  /** Without a photo, the ingredients' icons are drawn on a plate. */
+  meal: {
+    photoKey: string | null;
+    localPhoto?: string | null;
+    ingredients: readonly { icon: string | null }[];
+  };
   size: 'thumbnail' | 'full';
   accessibilityLabel?: string;
   /** Must give the component a size. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function MealImage({ localPhoto, icons, style, ...photoProps }: MealImageProps) {
+export function MealImage({ meal, style, ...photoProps }: MealImageProps) {
+  const { photoKey, localPhoto, ingredients } = meal;
+
   return (
     <View style={[styles.frame, style]}>
-      {photoProps.photoKey || localPhoto ? (
-        <Photo {...photoProps} photoPath={localPhoto} style={StyleSheet.absoluteFill} />
+      {photoKey || localPhoto ? (
+        <Photo
+          {...photoProps}
+          photoKey={photoKey}
+          photoPath={localPhoto}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
-        <FoodPlate icons={icons} style={StyleSheet.absoluteFill} />
+        <FoodPlate icons={ingredients.map(({ icon }) => icon)} style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -11,15 +11,7 @@ interface PostImageProps {
 }
 
 export function PostImage({ post, size, localPhoto }: PostImageProps) {
-  return (
-    <MealImage
-      photoKey={post.photoKey}
-      localPhoto={localPhoto}
-      icons={post.ingredients.map((ingredient) => ingredient.icon)}
-      size={size}
-      style={postImageStyles[size]}
-    />
-  );
+  return <MealImage meal={{ ...post, localPhoto }} size={size} style={postImageStyles[size]} />;
 }
 
 export const postImageStyles = StyleSheet.create({

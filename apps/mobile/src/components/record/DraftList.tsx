@@ -33,9 +33,7 @@ export function DraftList({ onResume, onDiscard }: DraftListProps) {
               subtitle={getDraftTitle(draft)}
               leading={
                 <MealImage
-                  photoKey={draft.baseMeal.photoKey}
-                  localPhoto={draft.localPhoto}
-                  icons={draft.baseMeal.ingredients.map((row) => row.icon)}
+                  meal={{ ...draft.baseMeal, localPhoto: draft.localPhoto }}
                   size="thumbnail"
                   style={styles.image}
                 />

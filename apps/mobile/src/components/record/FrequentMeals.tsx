@@ -33,13 +33,7 @@ export function FrequentMeals({ meals, onSelect }: FrequentMealsProps) {
             onPress={() => onSelect(meal)}
             style={styles.tile}
           >
-            <MealImage
-              photoKey={meal.photoKey}
-              localPhoto={meal.localPhoto}
-              icons={meal.ingredients.map((row) => row.icon)}
-              size="thumbnail"
-              style={styles.image}
-            />
+            <MealImage meal={meal} size="thumbnail" style={styles.image} />
             <AppText variant="chip" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {getMealTitle(meal)}
             </AppText>

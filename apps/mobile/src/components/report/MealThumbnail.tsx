@@ -5,7 +5,11 @@ import { MealImage } from '@/components/meal/MealImage';
 
 export function MealThumbnail({ meal }: { meal: ReportMeal }) {
   return (
-    <MealImage photoKey={meal.photoKey} icons={meal.icons} size="thumbnail" style={styles.image} />
+    <MealImage
+      meal={{ photoKey: meal.photoKey, ingredients: meal.icons.map((icon) => ({ icon })) }}
+      size="thumbnail"
+      style={styles.image}
+    />
   );
 }
 
