@@ -7,6 +7,7 @@ import { useCommentsQuery, useCreateComment } from '@/api/comments';
 import type { Comment, Post } from '@/api/generated';
 import { PostHeader } from '@/components/post/PostHeader';
 import { PostMenu } from '@/components/post/PostMenu';
+import { ListCell } from '@/components/ui/ListCell';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
@@ -69,6 +70,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
         data={comments}
         keyExtractor={(comment) => comment.id}
         renderItem={({ item }) => <CommentRow comment={item} onMenuPress={commentMenu.open} />}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <>
             <PostBody post={post} onCommentPress={() => formRef.current?.focusInput()} />

@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '@/theme';
 
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { LoadErrorView } from './LoadErrorView';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
@@ -60,6 +61,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={ListCell}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={() => void loadNextPage()}
