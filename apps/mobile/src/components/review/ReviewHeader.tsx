@@ -11,7 +11,8 @@ import { hasPhoto } from '@/utils/meals';
 
 import { PhotoButton } from './PhotoButton';
 
-const PHOTO_HEIGHT_RATIO = 0.28;
+// Leaves the top of the ingredient list visible above the buttons on a 390×844 screen.
+const PHOTO_HEIGHT_RATIO = 0.22;
 
 /** The back and photo buttons, over the meal's photo where it has one. */
 export function ReviewHeader({ meal, localPhoto }: { meal: Meal; localPhoto: string | null }) {

@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStyleHook, spacing } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
+import { StatusBarScrim } from './StatusBarScrim';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -89,7 +90,7 @@ export function Screen({
       ) : (
         <View style={[styles.body, padded && styles.padded, contentStyle]}>{children}</View>
       )}
-      {edgeToEdge && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
+      {edgeToEdge && <StatusBarScrim />}
       {footer ? (
         <KeyboardStickyView
           enabled={scrollable}
@@ -111,14 +112,6 @@ export function Screen({
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  statusBarBackdrop: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    opacity: 0.8,
-    backgroundColor: colors.background,
-  },
   scrollContent: { flexGrow: 1 },
   padded: { paddingHorizontal: spacing.screen },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
