@@ -35,6 +35,9 @@ export function Sheet(props: SheetProps) {
   const [renderedProps, setRenderedProps] = useState<SheetProps | null>(null);
   if (props.visible && renderedProps !== props) setRenderedProps(props);
   const canPresent = useModalQueue(renderedProps !== null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const hasOverflow = contentHeight - viewportHeight > 1;
 
   // ActionSheet repositions itself only when its content resizes. A window resize (split screen,
   // a foldable) therefore toggles a 1 pt spacer.
@@ -95,6 +98,8 @@ export function Sheet(props: SheetProps) {
         ref={scrollRef}
         onAccessibilityEscape={props.onClose}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         contentContainerStyle={styles.content}
       >
         {title ? (
@@ -107,7 +112,9 @@ export function Sheet(props: SheetProps) {
         ) : null}
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, hasOverflow && styles.dividedFooter]}>{footer}</View>
+      ) : null}
       <View style={{ height: spacerHeight }} />
     </ActionSheet>
   );
@@ -135,5 +142,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
   },
+  dividedFooter: { borderTopColor: colors.border },
 }));
