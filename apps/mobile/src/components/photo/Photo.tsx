@@ -8,7 +8,10 @@ import { createStyleHook } from '@/theme';
 
 const FADE_DURATION_MS = 150;
 
-interface PhotoProps extends Pick<ImageProps, 'style' | 'accessibilityLabel' | 'contentFit'> {
+interface PhotoProps extends Pick<
+  ImageProps,
+  'style' | 'accessibilityLabel' | 'contentFit' | 'onLoad' | 'onError'
+> {
   /** A photo on the server. */
   photoKey?: string | null;
   /** A photo on the phone. It takes precedence over `photoKey`. */
@@ -42,6 +45,8 @@ export function Photo({
   style,
   accessibilityLabel = '',
   contentFit = 'cover',
+  onLoad,
+  onError,
   ...photo
 }: PhotoProps) {
   const styles = useStyles();
@@ -55,6 +60,8 @@ export function Photo({
       cachePolicy="memory-disk"
       contentFit={contentFit}
       transition={FADE_DURATION_MS}
+      onLoad={onLoad}
+      onError={onError}
       accessible={accessibilityLabel !== ''}
       accessibilityLabel={accessibilityLabel}
       accessibilityIgnoresInvertColors
