@@ -72,13 +72,13 @@ test('analysis failures', async ({ page, account, openApp, apiUrl, setModelMode 
 
   for (const mode of FAILURE_MODES) {
     await setModelMode(mode);
-    await getButton(page, 'Retry').click();
+    await getButton(page, 'Try again').click();
     await expect(page.getByText('Analysis failed')).toBeVisible();
     await captureScreen(page, `analysis-${mode}`);
   }
 
   await account.api.setUsage({ analyses: 5 });
-  await getButton(page, 'Retry').click();
+  await getButton(page, 'Try again').click();
   await expect(page.getByText('No analyses left today')).toBeVisible();
   await captureScreen(page, 'analysis-limit');
 });

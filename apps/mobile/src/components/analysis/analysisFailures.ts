@@ -23,23 +23,23 @@ export const PHOTO_FAILURE_CODES = [
 const FAILURES_BY_CODE: Record<string, AnalysisFailure> = {
   model_timeout: {
     title: 'That took too long',
-    message: "The AI didn't answer in time. No analysis was used, and your photo is kept.",
+    message: "The AI didn't answer in time. This didn't count toward your limit.",
   },
   model_unreachable: {
     title: "The AI isn't available",
-    message: "We couldn't reach it just now. No analysis was used, and your photo is kept.",
+    message: "We couldn't reach it just now. This didn't count toward your limit.",
   },
   model_refused: {
     title: 'The AI declined this photo',
-    message: "It wouldn't give an estimate. No analysis was used, and your photo is kept.",
+    message: "It wouldn't give an estimate. This didn't count toward your limit.",
   },
   model_reply_malformed: {
     title: "That didn't add up",
-    message: "We couldn't use the AI's answer. No analysis was used, and your photo is kept.",
+    message: "We couldn't use the AI's answer. This didn't count toward your limit.",
   },
   no_food: {
     title: 'No food found',
-    message: 'A bright shot of the whole plate works best. No analysis was used.',
+    message: "Try a bright shot of the whole plate. This didn't count toward your limit.",
   },
 };
 

@@ -68,11 +68,11 @@ test.each([
 test.each([
   ['model_timeout', 1],
   ['photo_not_found', 2],
-])('with Retry after %s, the upload count is %i', async (code, expectedCount) => {
+])('with a retry after %s, the upload count is %i', async (code, expectedCount) => {
   failNextAnalysis(code);
   const { getCurrentRoute } = await renderDraftScreen(AnalyzingScreen, draft);
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('ReviewMeal'));
   expect(handleUpload).toHaveBeenCalledTimes(expectedCount);

@@ -48,6 +48,8 @@ function DraftAnalysis({ draft: { baseMeal, localPhoto, analysis } }: { draft: M
   const { data: foods } = useIngredientCatalog();
   const { mutate: analyzePhoto, error } = useDraftAnalysis(mealId);
   const isAtLimit = hasErrorCode(error, 'quota_exceeded');
+  const isPhotoUnusable = hasErrorCode(error, ...PHOTO_FAILURE_CODES);
+  const isRetryPrimary = isOnline && !isAtLimit && !isPhotoUnusable;
 
   useEffect(() => {
     analyzePhoto(undefined, MUTATION_CALLBACKS);
@@ -85,13 +87,14 @@ function DraftAnalysis({ draft: { baseMeal, localPhoto, analysis } }: { draft: M
         <View style={styles.buttons}>
           <Button
             label="Manual entry"
-            variant="secondary"
+            variant={isRetryPrimary ? 'secondary' : 'primary'}
             onPress={startManualEntry}
             style={styles.button}
           />
-          {error && (
+          {error && !isAtLimit && (
             <Button
-              label="Retry"
+              label="Try again"
+              variant={isRetryPrimary ? 'primary' : 'secondary'}
               disabled={!isOnline}
               onPress={retryAnalysis}
               style={styles.button}
@@ -110,9 +113,7 @@ function DraftAnalysis({ draft: { baseMeal, localPhoto, analysis } }: { draft: M
           style={StyleSheet.absoluteFill}
         />
         {!error && <ScanLine />}
-        {hasErrorCode(error, ...PHOTO_FAILURE_CODES) && (
-          <PhotoButton mealId={mealId} action="replace" />
-        )}
+        {isPhotoUnusable && <PhotoButton mealId={mealId} action="replace" />}
       </View>
       {!error && <AnalysisProgress isUploaded={baseMeal.photoKey !== null} />}
       {error && !isAtLimit && (
