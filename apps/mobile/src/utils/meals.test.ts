@@ -12,7 +12,15 @@ test.each([
   expect(getDefaultMealType(time)).toBe(expectedType);
 });
 
-test('a meal without a name is titled by its type', () => {
+test('a meal without a name is titled by its first ingredients', () => {
+  const ingredients = ['Oats', '', 'Banana', 'Milk', 'Honey'].map((name) => ({ name }));
+
+  const title = getMealTitle({ dishName: '', mealType: 'breakfast', ingredients });
+
+  expect(title).toBe('Oats, Banana, Milk');
+});
+
+test('a meal without a name or ingredients is titled by its type', () => {
   expect(getMealTitle({ dishName: '', mealType: 'dinner' })).toBe('Dinner');
 });
 

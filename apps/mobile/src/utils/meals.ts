@@ -9,6 +9,8 @@ export const MEAL_TYPE_LABELS: Record<MealType, string> = {
   snack: 'Snack',
 };
 
+const MAX_TITLE_INGREDIENT_COUNT = 3;
+
 const MAIN_MEAL_HOURS: { mealType: MealType; startHour: number; endHour: number }[] = [
   { mealType: 'breakfast', startHour: 4, endHour: 11 },
   { mealType: 'lunch', startHour: 11, endHour: 15 },
@@ -21,8 +23,16 @@ export function getDefaultMealType({ instant, timezoneOffset }: EntryTime): Meal
   return match?.mealType ?? 'snack';
 }
 
-export function getMealTitle({ dishName, mealType }: Pick<Meal, 'dishName' | 'mealType'>): string {
-  return dishName.trim() || MEAL_TYPE_LABELS[mealType];
+interface TitledMeal extends Pick<Meal, 'dishName' | 'mealType'> {
+  ingredients?: { name: string }[];
+}
+
+export function getMealTitle({ dishName, mealType, ingredients = [] }: TitledMeal): string {
+  const ingredientNames = ingredients
+    .map(({ name }) => name.trim())
+    .filter(Boolean)
+    .slice(0, MAX_TITLE_INGREDIENT_COUNT);
+  return dishName.trim() || ingredientNames.join(', ') || MEAL_TYPE_LABELS[mealType];
 }
 
 export function isCountUnit(unit: Unit): boolean {

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { LoadErrorView } from '@/components/ui/LoadErrorView';
 import { Notice } from '@/components/ui/Notice';
@@ -30,16 +32,18 @@ export function DayContent({ date, isToday }: { date: string; isToday: boolean }
       )}
       {meals.length > 0 && <DayTotalsCard meals={meals} />}
       <DayTimeline entries={entries} />
-      <AddGutRecordButton date={date} isToday={isToday} />
-      {!isToday && (
-        <Button
-          label="Add a meal"
-          icon="plus"
-          variant="text"
-          color="brand"
-          onPress={() => openRecordSheet(date)}
-        />
-      )}
+      <View>
+        {!isToday && (
+          <Button
+            label="Add a meal"
+            icon="plus"
+            variant="text"
+            color="brand"
+            onPress={() => openRecordSheet(date)}
+          />
+        )}
+        <AddGutRecordButton date={date} isToday={isToday} />
+      </View>
     </>
   );
 }

@@ -5,14 +5,15 @@ import { MealImage } from '@/components/meal/MealImage';
 import { useStartMealDraft } from '@/hooks/useStartMealDraft';
 import type { JournalMeal } from '@/state/sync-queue/types';
 import { formatTime } from '@/utils/dateFormat';
-import { getMealTitle, MEAL_TYPE_LABELS } from '@/utils/meals';
+import { canAnalyzePhoto, getMealTitle, MEAL_TYPE_LABELS } from '@/utils/meals';
 import { formatRange } from '@/utils/nutrition';
 
 import { EntryCard } from './EntryCard';
 
-function describeNutrition({ nutrition, isNutritionOutdated }: JournalMeal): string[] {
+function describeNutrition(meal: JournalMeal): string[] {
+  const { nutrition, isNutritionOutdated } = meal;
   if (!nutrition) {
-    return ['No nutrition estimate'];
+    return [canAnalyzePhoto(meal) ? 'Photo not analyzed yet' : 'No nutrition estimate'];
   }
   const phrases = [formatRange(nutrition.kcal, 'kcal')];
   if (isNutritionOutdated) {
