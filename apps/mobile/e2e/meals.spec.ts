@@ -142,7 +142,7 @@ test('a retry after a lost response is not charged again', async ({
   await openApp(account);
   await takeMealPhoto(page);
 
-  await getButton(page, 'Retry').click();
+  await getButton(page, 'Try again').click();
 
   await expect(page.getByText('AI estimate')).toBeVisible();
   expect(await getUsedAnalysisCount(account)).toBe(1);
@@ -244,7 +244,7 @@ test("saving a post's meal returns to the comment that was being typed", async (
   await getButton(page, 'Log this meal').click();
   await getButton(page, 'Save').click();
 
-  await expect(page.getByText('Saved to your Log')).toBeVisible();
+  await expect(page.getByText('Meal saved')).toBeVisible();
   await expect(commentField).toHaveValue('Making this tonight');
 });
 

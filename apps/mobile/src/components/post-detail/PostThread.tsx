@@ -57,7 +57,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps) {
     <Screen
       scrollable={false}
       avoidsKeyboard
-      offlineMessage="Comments and reactions need a connection."
+      offlineMessage="Connect to react or reply."
       header={
         <ScreenHeader>
           <PostHeader post={post} onMenuPress={postMenu.open} />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { triggerHaptic } from '@/components/ui/haptics';
-import { showErrorToast } from '@/components/ui/toasts';
+import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
 import { useReturnToLog } from '@/hooks/useReturnToLog';
@@ -32,7 +31,7 @@ export function useSaveDraft(draft: MealDraft, preview: MealPreview, allowRemova
       return;
     }
 
-    triggerHaptic('success');
+    showSuccessToast('Meal saved');
     allowRemoval();
     returnToLog(meal.localDate);
     if (shouldPost) {
