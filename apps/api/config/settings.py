@@ -56,11 +56,13 @@ INSTALLED_APPS = [
     "bellyleaf.relationships",
 ]
 MIDDLEWARE = [
-    "bellyleaf.common.middleware.NoStoreMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # A synchronous last entry makes Django run the whole list in the request's thread. Otherwise it
+    # switches threads for every hook of every entry.
+    "bellyleaf.common.middleware.NoStoreMiddleware",
 ]
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"

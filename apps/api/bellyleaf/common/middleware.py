@@ -1,12 +1,15 @@
+from collections.abc import Callable
+
 from django.http import HttpRequest, HttpResponseBase
-from django.utils.deprecation import MiddlewareMixin
 
 
-class NoStoreMiddleware(MiddlewareMixin):
+class NoStoreMiddleware:
     """Without `no-store`, the phone's HTTP cache writes private JSON to disk, past sign-out."""
 
-    def process_response(
-        self, request: HttpRequest, response: HttpResponseBase
-    ) -> HttpResponseBase:
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponseBase]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        response = self.get_response(request)
         response.setdefault("Cache-Control", "no-store")
         return response
