@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Account } from './accounts';
 import { getButton } from './locators';
+import { openSettings } from './settings';
 
 export function followAccount(follower: Account, followee: Account): Promise<void> {
   return follower.api.put(`/users/${followee.user.id}/follow`);
@@ -19,9 +20,8 @@ export async function openProfile(page: Page, { user }: Account): Promise<void> 
 }
 
 export async function openBlockedUsers(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Blocked users' }).click();
+  await openSettings(page);
+  await getButton(page, 'Blocked users').click();
 }
 
 export async function goBack(page: Page): Promise<void> {

@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 
 import type { BillingMode } from '../../dev/fakeBilling';
 import { getButton } from './locators';
+import { openSettings } from './settings';
 
 export async function setBillingMode(page: Page, mode: BillingMode): Promise<void> {
   await page.evaluate((value) => localStorage.setItem('dev-billing-mode', value), mode);
 }
 
 export async function openPaywallFromSettings(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await getButton(page, 'Settings').click();
+  await openSettings(page);
   await getButton(page, /^(Free|Premium) plan/).click();
 }
 
