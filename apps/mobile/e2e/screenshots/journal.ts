@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Analysis } from '../../src/api/generated';
-import { type Account, captureScreen, getButton, goOffline, test } from '../support';
+import { type Account, captureScreen, captureText, getButton, goOffline, test } from '../support';
 import { createGutRecord, createMeal, openLog } from '../support/journal';
 
 const LONG_DISH_NAME = 'Slow-roasted root vegetables with whipped feta, toasted seeds and herb oil';
@@ -9,11 +9,6 @@ const LONG_NOTE = 'Felt heavy for most of the afternoon, then better after a lon
 
 async function pressButton(page: Page, name: string | RegExp) {
   await getButton(page, name).first().click();
-}
-
-async function captureText(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
 }
 
 async function createDay(account: Account) {

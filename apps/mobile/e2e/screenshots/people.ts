@@ -2,18 +2,13 @@ import type { Page } from '@playwright/test';
 
 import type { Notification, NotificationPage } from '@/api/generated';
 
-import { captureScreen, expect, goOffline, test } from '../support';
+import { captureScreen, captureText, expect, goOffline, test } from '../support';
 import { followAccount, goBack, openBlockedUsers, openProfile, searchFor } from '../support/people';
 import { createComment, createPost } from '../support/posts';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
 const UNREAD_COUNT = 3;
 const NOT_FOUND_RESPONSE = { status: 404, json: { code: 'not_found', message: 'Not found' } };
-
-async function captureWhenVisible(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 function createReminder(): Notification {
   const createdAt = new Date().toISOString();
@@ -35,10 +30,10 @@ test('own profile', async ({ page, getSeedAccount, openApp }) => {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await captureScreen(page, 'profile-saved');
   await page.getByRole('button', { name: /\d+ followers/ }).click();
-  await captureWhenVisible(page, '@', 'followers');
+  await captureText(page, '@', 'followers');
   await goBack(page);
   await page.getByRole('button', { name: 'Edit profile' }).click();
-  await captureWhenVisible(page, 'Display name', 'edit-profile');
+  await captureText(page, 'Display name', 'edit-profile');
 });
 
 test('new account', async ({ page, createAccount, openApp }) => {
@@ -46,25 +41,25 @@ test('new account', async ({ page, createAccount, openApp }) => {
   await expect(page.getByRole('button', { name: /^Follow / }).first()).toBeVisible();
   await captureScreen(page, 'suggested-accounts');
   await openInbox(page);
-  await captureWhenVisible(page, 'No notifications yet', 'inbox-empty');
+  await captureText(page, 'No notifications yet', 'inbox-empty');
   await goBack(page);
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await captureWhenVisible(page, 'No posts yet', 'profile-empty');
+  await captureText(page, 'No posts yet', 'profile-empty');
   await page.getByRole('button', { name: '0 following' }).click();
-  await captureWhenVisible(page, 'Not following anyone', 'following-empty');
+  await captureText(page, 'Not following anyone', 'following-empty');
 });
 
 test('profile of another user', async ({ page, getSeedAccount, openApp }) => {
   await openApp(await getSeedAccount('free'));
   await openProfile(page, await getSeedAccount('premium'));
-  await captureWhenVisible(page, 'followers', 'user-profile');
+  await captureText(page, 'followers', 'user-profile');
   await page.getByRole('button', { name: 'Profile options' }).click();
-  await captureWhenVisible(page, 'Block @', 'user-profile-menu');
+  await captureText(page, 'Block @', 'user-profile-menu');
   await page.getByRole('button', { name: 'Block @' }).click();
-  await captureWhenVisible(page, "We won't tell them", 'block-confirmation');
+  await captureText(page, "We won't tell them", 'block-confirmation');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await goOffline(page);
-  await captureWhenVisible(page, 'Connect to follow people', 'user-profile-offline');
+  await captureText(page, 'Connect to follow people', 'user-profile-offline');
 });
 
 test('unavailable profile', async ({ page, account, apiUrl, getSeedAccount, openApp }) => {
@@ -77,10 +72,10 @@ test('unavailable profile', async ({ page, account, apiUrl, getSeedAccount, open
   await goBack(page);
   await page.route(profileUrl, (route) => route.abort());
   await page.getByRole('link', { name: `@${subject.user.handle}` }).click();
-  await captureWhenVisible(page, "That didn't load", 'user-profile-error');
+  await captureText(page, "That didn't load", 'user-profile-error');
   await page.route(profileUrl, (route) => route.fulfill(NOT_FOUND_RESPONSE));
   await page.getByRole('button', { name: 'Try again' }).click();
-  await captureWhenVisible(page, 'Profile not found', 'user-profile-not-found');
+  await captureText(page, 'Profile not found', 'user-profile-not-found');
 });
 
 test('long texts', async ({ page, account, createAccount, openApp }) => {
@@ -93,9 +88,9 @@ test('long texts', async ({ page, account, createAccount, openApp }) => {
   await createComment(follower, post, 'So good! '.repeat(30));
   await openApp(account);
   await openInbox(page);
-  await captureWhenVisible(page, '2 new', 'inbox-long-text');
+  await captureText(page, '2 new', 'inbox-long-text');
   await page.getByRole('button', { name: 'started following you' }).click();
-  await captureWhenVisible(page, 'No posts yet', 'user-profile-long-name');
+  await captureText(page, 'No posts yet', 'user-profile-long-name');
 });
 
 test('inbox', async ({ page, apiUrl, getSeedAccount, openApp }) => {
@@ -108,7 +103,7 @@ test('inbox', async ({ page, apiUrl, getSeedAccount, openApp }) => {
   await goBack(page);
   await page.route(`${apiUrl}/notifications`, (route) => route.abort());
   await openInbox(page);
-  await captureWhenVisible(page, "That didn't load", 'inbox-error');
+  await captureText(page, "That didn't load", 'inbox-error');
   await page.route(`${apiUrl}/notifications`, async (route) => {
     const inbox: NotificationPage = await (await route.fetch()).json();
     const results = [createReminder(), ...inbox.results].map((notification, index) => ({
@@ -118,7 +113,7 @@ test('inbox', async ({ page, apiUrl, getSeedAccount, openApp }) => {
     await route.fulfill({ json: { ...inbox, results } });
   });
   await page.getByRole('button', { name: 'Try again' }).click();
-  await captureWhenVisible(page, 'Time to record a meal', 'inbox');
+  await captureText(page, 'Time to record a meal', 'inbox');
 });
 
 test('blocked users', async ({ page, account, createAccount, openApp }) => {
@@ -127,24 +122,24 @@ test('blocked users', async ({ page, account, createAccount, openApp }) => {
   }
   await openApp(account);
   await openBlockedUsers(page);
-  await captureWhenVisible(page, LONG_NAME, 'blocked-users');
+  await captureText(page, LONG_NAME, 'blocked-users');
   await page.getByRole('button', { name: 'Unblock Theo' }).click();
   await page.getByRole('button', { name: `Unblock ${LONG_NAME}` }).click();
-  await captureWhenVisible(page, 'Nobody is blocked', 'blocked-users-empty');
+  await captureText(page, 'Nobody is blocked', 'blocked-users-empty');
 });
 
 test('search', async ({ page, getSeedAccount, openApp }) => {
   await openApp(await getSeedAccount('free'));
   await searchFor(page, '');
-  await captureWhenVisible(page, 'Suggested', 'search-suggestions');
+  await captureText(page, 'Suggested', 'search-suggestions');
   await page.getByRole('radio', { name: 'Posts' }).click();
   await captureScreen(page, 'search-examples');
   await page.getByRole('button', { name: 'Tomato' }).click();
-  await captureWhenVisible(page, 'Shakshouka', 'search-posts');
+  await captureText(page, 'Shakshouka', 'search-posts');
   await page.getByRole('radio', { name: 'People' }).click();
-  await captureWhenVisible(page, 'Nobody found', 'search-empty');
+  await captureText(page, 'Nobody found', 'search-empty');
   await page.getByRole('searchbox').fill('m');
-  await captureWhenVisible(page, '@mina_cooks', 'search-people');
+  await captureText(page, '@mina_cooks', 'search-people');
   await goOffline(page);
-  await captureWhenVisible(page, 'No connection', 'search-offline');
+  await captureText(page, 'No connection', 'search-offline');
 });

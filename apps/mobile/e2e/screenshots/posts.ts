@@ -1,24 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import type { CommentPage, PostPage } from '../../src/api/generated';
-import { captureScreen, getButton, goOffline, test } from '../support';
+import { captureScreen, captureText, getButton, goOffline, test } from '../support';
 import { createAiMeal, createComment, createPost, openCompose } from '../support/posts';
 
 const LONG_TEXT = 'Simmered all afternoon with a little too much smoked paprika. ';
 
-/** Leaves requests to `url` pending until the returned function answers them with an error. */
-async function holdRequests(page: Page, url: string): Promise<() => void> {
+/** Leaves requests to `url` pending until the returned function fails them. */
+async function deferRequests(page: Page, url: string): Promise<() => void> {
   let failRequests = () => {};
   const failure = new Promise<void>((resolve) => (failRequests = resolve));
   await page.route(url, (route) =>
     failure.then(() => route.fulfill({ status: 400, json: { code: 'bad_request' } })),
   );
   return failRequests;
-}
-
-async function captureText(page: Page, text: string, name: string): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
 }
 
 test('seeded feed and post', async ({ page, getSeedAccount, openApp, apiUrl }) => {
@@ -51,7 +46,7 @@ test('feed of a new account', async ({ page, account, openApp }) => {
 });
 
 test('feed states', async ({ page, getSeedAccount, openApp, apiUrl }) => {
-  const failRequests = await holdRequests(page, `${apiUrl}/feed*`);
+  const failRequests = await deferRequests(page, `${apiUrl}/feed*`);
   await openApp(await getSeedAccount('free'));
   await captureText(page, 'Feed', 'feed-loading');
   failRequests();
@@ -65,7 +60,7 @@ test('feed states', async ({ page, getSeedAccount, openApp, apiUrl }) => {
 
 test('post states', async ({ page, account, openApp, apiUrl }) => {
   const path = `/posts/${crypto.randomUUID()}`;
-  const failRequests = await holdRequests(page, apiUrl + path);
+  const failRequests = await deferRequests(page, apiUrl + path);
   await openApp(account, { path });
   await page.getByRole('button', { name: 'Back' }).waitFor();
   await captureScreen(page, 'post-loading');

@@ -1,16 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, goOffline, test } from '../support';
+import { captureScreen, captureSection, goOffline, test } from '../support';
 import { createGutRecord, createMeal } from '../support/journal';
 import { openPreviousMonthReport, openReports } from '../support/reports';
-
-async function captureSection(page: Page, heading: string, name: string) {
-  await page.getByRole('heading', { name: heading, exact: true }).evaluate((element) => {
-    element.style.scrollMarginTop = '24px';
-    element.scrollIntoView();
-  });
-  await captureScreen(page, name);
-}
 
 async function captureSheet(page: Page, buttonName: RegExp, name: string) {
   const backdrop = page.getByRole('button', { name: 'Dismiss' });

@@ -1,14 +1,7 @@
-import type { Page } from '@playwright/test';
-
-import { captureScreen, getButton, goOffline, test } from '../support';
+import { captureScreen, captureSection, getButton, goOffline, test } from '../support';
 import { getSwitch, openSettings, saveManualMeal, submitHandle } from '../support/settings';
 
 const SETTINGS_REQUESTS = /\/me\/(usage|notification-prefs)$/;
-
-async function captureSection(page: Page, heading: string, name: string): Promise<void> {
-  await page.getByRole('heading', { name: heading }).evaluate((node) => node.scrollIntoView());
-  await captureScreen(page, name);
-}
 
 test('settings', async ({ page, createAccount, openApp }) => {
   const account = await createAccount({ displayName: 'Sam Rivera' });

@@ -5,4 +5,4 @@ export { dropNextResponse, goOffline, goOnline, restartApp } from './device';
 export { test } from './fixtures';
 export { getButton } from './locators';
 export { pickPhoto } from './photos';
-export { captureScreen } from './screenshots';
+export { captureScreen, captureSection, captureText } from './screenshots';

@@ -84,3 +84,18 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
 }
+
+/** Captures the screen once `text` is in view. */
+export async function captureText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+/** Captures the screen with `heading` scrolled to the top. */
+export async function captureSection(page: Page, heading: string, name: string): Promise<void> {
+  await page.getByRole('heading', { name: heading, exact: true }).evaluate((element) => {
+    element.style.scrollMarginTop = '24px';
+    element.scrollIntoView();
+  });
+  await captureScreen(page, name);
+}
