@@ -16,14 +16,16 @@ async function renderToggle() {
   const { result, queryClient } = await renderHookWithProviders(useSerialToggle);
   const sendValue = jest.fn<Promise<void>, [boolean]>().mockResolvedValue();
   const onError = jest.fn();
+  const onSettled = jest.fn();
   const applyValue = (value: boolean) => queryClient.setQueryData(QUERY_KEY, value);
 
   return {
     queryClient,
     sendValue,
     onError,
+    onSettled,
     selectValue: (value: boolean) =>
-      result.current({ key: 'flag', value, applyValue, sendValue, onError }),
+      result.current({ key: 'flag', value, applyValue, sendValue, onError, onSettled }),
     getCachedValue: () => queryClient.getQueryData(QUERY_KEY),
     getSentValues: () => sendValue.mock.calls.map(([value]) => value),
   };
@@ -84,4 +86,12 @@ test('keeps the value when an earlier query responds after the request', async (
   await completion;
 
   expect(toggle.getCachedValue()).toBe(true);
+});
+
+test('calls onSettled once after rapid taps', async () => {
+  const toggle = await renderToggle();
+
+  await Promise.all([true, false, true].map(toggle.selectValue));
+
+  expect(toggle.onSettled).toHaveBeenCalledTimes(1);
 });

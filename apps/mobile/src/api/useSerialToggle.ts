@@ -12,6 +12,8 @@ interface Toggle {
   sendValue: (value: boolean, requestOptions: { userId: string }) => Promise<unknown>;
   /** Called after the rollback. */
   onError: (error: unknown) => void;
+  /** Called once after a series of taps, when no request for `key` remains. */
+  onSettled?: () => void;
 }
 
 interface ToggleState {
@@ -78,6 +80,9 @@ export function useSerialToggle() {
     await waitForRunningQueries(queryClient);
 
     unsubscribe();
-    if (state.lastTask === task) toggleStates.delete(stateKey);
+    if (state.lastTask === task) {
+      toggleStates.delete(stateKey);
+      toggle.onSettled?.();
+    }
   };
 }

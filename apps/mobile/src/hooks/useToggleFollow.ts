@@ -35,6 +35,12 @@ export function useToggleFollow() {
     );
   }
 
+  function invalidateCountsAndPosts() {
+    void queryClient.invalidateQueries({ queryKey: profileKeys.details });
+    // A follow changes which posts are visible.
+    void queryClient.invalidateQueries({ queryKey: postKeys.all });
+  }
+
   return async function toggleFollow({ id, isFollowing }: ProfileSummary): Promise<void> {
     triggerHaptic('selection');
     countedValuesRef.current.set(id, isFollowing);
@@ -44,9 +50,7 @@ export function useToggleFollow() {
       applyValue: (value) => applyFollowing(id, value),
       sendValue: (value, options) => (value ? followUser(id, options) : sendUnfollow(id, options)),
       onError: (error) => showErrorToast(getErrorMessage(error)),
+      onSettled: invalidateCountsAndPosts,
     });
-    void queryClient.invalidateQueries({ queryKey: profileKeys.details });
-    // A follow changes which posts are visible.
-    void queryClient.invalidateQueries({ queryKey: postKeys.all });
   };
 }
