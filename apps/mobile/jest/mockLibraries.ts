@@ -31,3 +31,14 @@ jest.mock('expo-crypto', () => ({
   digestStringAsync: async (algorithm: string, text: string) =>
     jest.requireActual('node:crypto').createHash(algorithm).update(text).digest('hex'),
 }));
+
+// A request that a test leaves pending would time out, and show its error, during a later test.
+jest.mock('axios', () => {
+  const axios = jest.requireActual<typeof import('axios')>('axios');
+  function createClient() {
+    const client = axios.create();
+    client.interceptors.request.use((config) => ({ ...config, timeout: 0 }));
+    return client;
+  }
+  return { ...axios, create: createClient };
+});

@@ -1,12 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { http, HttpResponse } from 'msw';
 
 import { Button } from '@/components/ui/Button';
 import type { DateTimePickerProps } from '@/services';
 import {
-  API_URL,
   mockError,
-  mockServer,
+  mockPendingResponse,
   pressControl,
   renderWithProviders,
   setOnline,
@@ -36,20 +34,14 @@ test('consecutive changes are all saved', async () => {
 });
 
 test('a switch changes before the server responds', async () => {
-  const serverPrefs = mockPrefsApi();
-  let sendResponse = () => {};
-  const response = new Promise<Response>((resolve) => {
-    sendResponse = () => resolve(HttpResponse.json(serverPrefs));
-  });
-  mockServer.use(http.put(API_URL + PREFS_PATH, () => response));
-  const { queryClient } = await renderWithProviders(<NotificationSettings />);
+  mockPrefsApi();
+  await renderWithProviders(<NotificationSettings />);
+  await findSwitch('Comments');
+  mockPendingResponse(PREFS_PATH);
 
   await pressControl('switch', 'Comments');
 
   expect(await screen.findByRole('switch', { name: 'Comments', checked: false })).toBeOnTheScreen();
-  // A pending request would time out during a later test.
-  sendResponse();
-  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
 });
 
 test('a failed change is reported and reverted', async () => {
