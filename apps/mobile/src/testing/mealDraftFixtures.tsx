@@ -4,7 +4,7 @@ import type { ElementType } from 'react';
 
 import type { Analysis, IngredientsInput, Meal, MealIngredient } from '@/api/generated';
 import { createDraft, type MealDraft } from '@/state/meal-drafts/mealDraft';
-import { putDraft, useDraft } from '@/state/meal-drafts/mealDraftStore';
+import { getDraft, putDraft, useDraft } from '@/state/meal-drafts/mealDraftStore';
 
 import { catalogHandlers } from './catalogFixtures';
 import { API_URL } from './environment';
