@@ -82,8 +82,10 @@ test('hidden post with long text', async ({ page, createAccount, openApp, apiUrl
   const path = `/posts/${post.id}`;
   const comments = await account.api.get<CommentPage>(`${path}/comments`);
   const results = comments.results.map((comment) => ({ ...comment, status: 'hidden' }));
-  await page.route(apiUrl + path, (route) =>
-    route.fulfill({ json: { ...post, status: 'hidden' } }),
+  const hiddenPost = { ...post, status: 'hidden' };
+  await page.route(apiUrl + path, (route) => route.fulfill({ json: hiddenPost }));
+  await page.route(`${apiUrl}/feed*`, (route) =>
+    route.fulfill({ json: { results: [hiddenPost], nextCursor: null } }),
   );
   await page.route(`${apiUrl}${path}/comments`, (route) =>
     route.fulfill({ json: { ...comments, results } }),

@@ -14,6 +14,7 @@ const VARIANTS = [
   { colorScheme: 'dark', device: REGULAR_DEVICE },
   { colorScheme: 'light', device: REGULAR_DEVICE },
 ] as const;
+const INSET_TRANSITION_MS = 150;
 const LAYOUT_POLL_INTERVAL_MS = 150;
 const STABLE_POLL_COUNT = 2;
 const MAX_POLL_COUNT = 30;
@@ -75,6 +76,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     const fileName = `${name}.${colorScheme}.${device.viewport.width}.png`;
     await page.emulateMedia({ colorScheme });
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
+    // A sheet is repositioned on a resize only, so the app must have the new insets before it.
+    await page.waitForTimeout(INSET_TRANSITION_MS);
     await page.setViewportSize(device.viewport);
     await waitForStableLayout(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, area, fileName) });
