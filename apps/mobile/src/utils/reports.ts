@@ -58,7 +58,7 @@ export function explainMissingPatterns(report: PatternReport): { title: string; 
     const skippedDayCount = ratedDayCount - observedDayCount;
     const sentences = [
       'A day counts when you log ingredients, then score your comfort within 24 hours.',
-      `You have ${observedDayCount} of ${requiredDayCount}.`,
+      `You have ${observedDayCount} of ${requiredDayCount} so far.`,
       skippedDayCount > 0 && `${formatCount(skippedDayCount, 'other day')} had only a score.`,
     ];
     return {

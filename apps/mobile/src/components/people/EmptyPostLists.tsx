@@ -17,7 +17,7 @@ const OWN_MESSAGES: Record<UserPostList, string> = {
 };
 
 const OTHER_USER_MESSAGES: Record<UserPostList, string> = {
-  posts: 'Meals they share with you show up here.',
+  posts: 'Meals they share show up here.',
   save: 'Posts they save show up here.',
   want: 'Meals they want to eat show up here.',
 };

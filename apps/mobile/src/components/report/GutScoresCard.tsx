@@ -33,7 +33,7 @@ export function GutScoresCard({ scores, period }: { scores: GutScores; period: R
   const description =
     average === null
       ? `No ${name.toLowerCase()} recorded in this ${period.unit}.`
-      : `${name} averaged ${formatGutScore(average)} over ${formatCount(days.length, 'recorded day')} (${legend}).`;
+      : `${name} averaged ${formatGutScore(average)} over ${formatCount(days.length, 'recorded day')}.\n${legend}`;
 
   return (
     <ReportCard title="Gut scores" isPrivate>

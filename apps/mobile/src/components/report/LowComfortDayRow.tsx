@@ -46,7 +46,7 @@ export function LowComfortDayRow({ day: { date, comfort, meals } }: { day: LowCo
         <AppText>
           {comfortText}{' '}
           {meals.length > 0
-            ? "You linked these meals or ate them in the 24 hours before. Close in time doesn't mean they were the reason."
+            ? "You linked these meals or ate them in the 24 hours before. That doesn't mean they were the cause."
             : 'No meal was linked or logged in the 24 hours before.'}
         </AppText>
         {meals.length > 0 && (

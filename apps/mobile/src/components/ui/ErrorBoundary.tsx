@@ -28,7 +28,7 @@ function ErrorFallback({ onRetry }: { onRetry: () => void }) {
       <StateView
         mascot="error"
         title="Something went wrong"
-        message="Your saved meals and records are safe."
+        message="Everything you saved is safe."
         action={{ label: 'Try again', onPress: onRetry }}
       />
     </View>

@@ -32,7 +32,7 @@ export function Skeleton({ width, height, radius = 8, style }: SkeletonProps) {
     <Animated.View
       aria-hidden
       style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.surfaceInset },
+        { width, height, borderRadius: radius, backgroundColor: colors.border },
         style,
         animatedStyle,
       ]}

@@ -24,7 +24,7 @@ const EMPTY_TEXTS = {
   },
   following: {
     title: 'Not following anyone',
-    ownMessage: 'Follow people to see more of their meals.',
+    ownMessage: 'Follow people to see their meals.',
     otherUserMessage: 'People this account follows show up here.',
   },
 };
@@ -42,7 +42,7 @@ export function FollowListScreen({ navigation, route }: RootStackScreenProps<'Fo
     <Screen
       scrollable={false}
       header={<ScreenHeader title={profile?.displayName} />}
-      offlineMessage="Following needs a connection."
+      offlineMessage="Connect to follow people."
     >
       <SegmentedControl
         label="List"

@@ -35,7 +35,7 @@ export function SearchScreen() {
         <StateView
           mascot="error"
           title="No connection"
-          message="Results will load as soon as you're back online."
+          message="Results load once you're online."
         />
       );
     }

@@ -87,7 +87,7 @@ export function CodeEntryScreen({ route }: RootStackScreenProps<'CodeEntry'>) {
         </AppText>
         <AppText>
           Enter the {CODE_LENGTH}-digit code we sent to{' '}
-          <AppText variant="bodyStrong">{email}</AppText> within the next 10 minutes.
+          <AppText variant="bodyStrong">{email}</AppText>. It works for 10 minutes.
         </AppText>
       </View>
       <View style={styles.section}>
