@@ -29,6 +29,20 @@ function mockComments(comments: Comment[] = []) {
   );
 }
 
+/** Leaves a write unanswered. The test must call the returned function, or the write outlives it. */
+function mockPendingWrite(method: 'post' | 'delete', url: string) {
+  let sendError = () => {};
+  const response = new Promise<Response>((resolve) => {
+    sendError = () => resolve(HttpResponse.error());
+  });
+  mockServer.use(http[method](url, () => response));
+
+  return async function endWrite() {
+    sendError();
+    await screen.findByText(/We can't reach Bellyleaf/);
+  };
+}
+
 async function renderPost() {
   await renderScreen('PostDetail', PostDetailScreen, { params: { postId: 'post-1' } });
   await screen.findByText('Chickpea curry');
@@ -52,13 +66,14 @@ test('a sent comment is listed and leaves the field empty', async () => {
 test('a comment is listed before the server responds', async () => {
   mockComments();
   await renderPost();
-  mockPendingResponse('/posts/post-1/comments');
+  const endWrite = mockPendingWrite('post', COMMENTS_URL);
 
   await userEvent.paste(getInput(), 'Looks great');
   await userEvent.press(getSendButton());
 
   expect(await screen.findByText('Sending…')).toBeOnTheScreen();
   expect(screen.getByText('Looks great')).toBeOnTheScreen();
+  await endWrite();
 });
 
 test('a failed comment stays in the field with the reason', async () => {
@@ -118,11 +133,12 @@ describe("the user's own comment", () => {
   });
 
   test('is removed before the server confirms its deletion', async () => {
-    mockPendingResponse('/comments/comment-1');
+    const endWrite = mockPendingWrite('delete', `${API_URL}/comments/comment-1`);
 
     await deleteComment();
 
     expect(await screen.findByText(/No comments yet/)).toBeOnTheScreen();
+    await endWrite();
   });
 
   test('returns when its deletion fails', async () => {
