@@ -6,6 +6,7 @@ from django.db.models import Exists, OuterRef
 from django.utils import timezone
 from kombu import Connection
 
+from bellyleaf.account_data.deletion import deactivate_user
 from bellyleaf.accounts.models import User
 from bellyleaf.meals.models import Analysis, MealLog
 from bellyleaf.photo_storage.models import Photo
@@ -13,6 +14,19 @@ from bellyleaf.photo_storage.services import delete_photos
 
 UNUSED_PHOTO_LIFETIME = timedelta(days=7)
 UNUSED_ANALYSIS_LIFETIME = timedelta(days=7)
+UNFINISHED_ACCOUNT_LIFETIME = timedelta(days=7)
+
+
+@transaction.atomic
+def deactivate_unfinished_accounts() -> None:
+    """Deactivate old, signed-out accounts without a profile, which cannot request deletion."""
+    for user in User.objects.filter(
+        disclaimer_accepted_at=None,
+        deleted_at=None,
+        sessions=None,
+        created_at__lte=timezone.now() - UNFINISHED_ACCOUNT_LIFETIME,
+    ):
+        deactivate_user(user)
 
 
 def delete_unused_photos() -> None:

@@ -4,6 +4,7 @@ from celery import current_app, shared_task
 from django.db import OperationalError
 
 from bellyleaf.account_data.cleanup import (
+    deactivate_unfinished_accounts,
     delete_delivered_messages,
     delete_unused_analyses,
     delete_unused_photos,
@@ -28,6 +29,7 @@ def purge_account(user_id: str) -> None:
 
 @shared_task
 def run_daily_cleanup() -> None:
+    deactivate_unfinished_accounts()
     # One task per account, so that a purge that fails delays no other.
     for user_id in get_deleted_users().values_list("id", flat=True):
         purge_account.delay(str(user_id))
