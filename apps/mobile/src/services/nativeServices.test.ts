@@ -14,10 +14,7 @@ test("openSettings opens the app's page in the system settings", async () => {
 });
 
 test('each platform has its own date and time picker', () => {
-  const expectedPicker = Platform.select({
-    ios: IosDateTimePicker,
-    android: AndroidDateTimePicker,
-  });
+  const expectedPicker = Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker;
 
   expect(nativeServices.DateTimePicker).toBe(expectedPicker);
 });

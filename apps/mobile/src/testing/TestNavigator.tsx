@@ -7,7 +7,7 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 
 import type { RootStackParamList, TabParamList } from '@/navigation/types';
 
@@ -50,7 +50,7 @@ const Stack = createNativeStackNavigator();
 const Tab = createNavigatorFactory(FocusedTabNavigator)();
 
 interface TestNavigatorProps {
-  ref: Ref<NavigationContainerRef<ParamListBase>>;
+  ref: RefObject<NavigationContainerRef<ParamListBase> | null>;
   route: { name: RouteName; params?: object };
   renderRoute: (screenProps: object) => ReactNode;
 }
