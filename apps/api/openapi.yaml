@@ -439,7 +439,7 @@ paths:
   /health:
     get:
       operationId: checkHealth
-      description: Answers 200 when the database answers a query.
+      description: Returns 200 when a database query succeeds.
       tags:
       - health
       responses:

@@ -41,7 +41,7 @@ module.exports = defineConfig(
             {
               target: '.',
               from: ['dev', 'e2e', 'src/testing'],
-              message: 'Production code must not import fakes or test helpers.',
+              message: 'Production code must not import fakes or test utilities.',
             },
             {
               target: 'src/components',

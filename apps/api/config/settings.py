@@ -157,7 +157,7 @@ MODEL_NAME: str = env.str("MODEL_NAME")
 MODEL_API_KEY: str = env.str("MODEL_API_KEY", default="")
 MODEL_TIMEOUT_SECONDS = 30.0
 
-# Sign in with Apple. Its route answers 503 while APPLE_CLIENT_ID is empty.
+# Sign in with Apple. Its route returns 503 while APPLE_CLIENT_ID is empty.
 
 APPLE_CLIENT_ID: str = env.str("APPLE_CLIENT_ID", default="")
 APPLE_ISSUER: str = env.str("APPLE_ISSUER", default="https://appleid.apple.com")
@@ -166,7 +166,7 @@ APPLE_PRIVATE_KEY_PATH: str = env.str("APPLE_PRIVATE_KEY_PATH", default="")
 APPLE_KEY_ID: str = env.str("APPLE_KEY_ID", default="")
 APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", default="")
 
-# Subscriptions. A store's routes answer 503 while a value that they need is empty.
+# Subscriptions. A store's routes return 503 while a value that they need is empty.
 
 PREMIUM_PRODUCT_ID: str = env.str("PREMIUM_PRODUCT_ID", default="premium_monthly")
 

@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { expect, getButton, goOffline, goOnline, test } from './support';
-import { followAccount, goBack, openBlockedUsers, openProfile, searchFor } from './support/people';
+import {
+  enterSearchText,
+  followAccount,
+  goBack,
+  openBlockedUsers,
+  openProfile,
+} from './support/people';
 import { createComment, createPost } from './support/posts';
 
 /** Call before the app starts. Resolves when its socket receives an event of `type`. */
@@ -208,7 +214,7 @@ test('search finds a person regardless of case and accents', async ({
   await createAccount({ displayName: `Zoë ${surname}` });
   await openApp(account);
 
-  await searchFor(page, `ZOE ${surname}`);
+  await enterSearchText(page, `ZOE ${surname}`);
 
   await expect(page.getByRole('link', { name: `Zoë ${surname}` })).toBeVisible();
 });
@@ -223,7 +229,7 @@ test('search finds a post by dish and ingredient', async ({
   const post = await createPost(await createAccount(), { dishName: `Curry ${word}` });
   await openApp(account);
 
-  await searchFor(page, `${word} spinach`);
+  await enterSearchText(page, `${word} spinach`);
   await page.getByRole('radio', { name: 'Posts' }).click();
 
   await expect(page.getByRole('button', { name: post.dishName })).toBeVisible();

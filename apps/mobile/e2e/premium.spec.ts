@@ -82,7 +82,7 @@ test('a refused post can be published after a purchase', async ({ page, account,
   await expect(page.getByRole('textbox', { name: 'Add a comment' })).toBeVisible();
 });
 
-test('a cancelled purchase leaves the Free plan', async ({ page, account, openApp }) => {
+test('a canceled purchase leaves the Free plan', async ({ page, account, openApp }) => {
   await openApp(account);
   await openPaywallFromSettings(page);
   await setBillingMode(page, 'cancel');

@@ -68,7 +68,7 @@ USER_TABLES = [
     UserTable(UsageCounter, ["user"], export_key=None),
     # These rows stay. Deleting the user sets their foreign key to null.
     UserTable(StoreTransaction, [], export_key=None),
-    # This row loses its user too. The purge task then revokes the token and deletes the row.
+    # Its foreign key is set to null too. The purge task revokes the token and deletes the row.
     UserTable(AppleRefreshToken, [], export_key=None),
     UserTable(Session, ["user"], export_key=None),
     UserTable(UserSearchWord, ["user"], export_key=None),

@@ -14,6 +14,6 @@ class PublicView(APIView):
 class HealthView(PublicView):
     @extend_schema(operation_id="checkHealth", responses={200: None})
     def get(self, request: Request) -> Response:
-        """Answers 200 when the database answers a query."""
+        """Returns 200 when a database query succeeds."""
         get_user_model().objects.exists()
         return Response()

@@ -40,7 +40,7 @@ def request_completion(
         "max_tokens": MAX_REPLY_TOKENS,
         "temperature": TEMPERATURE,
     }
-    # Unlike async_to_sync, asyncio.run is not cancelled when the app disconnects.
+    # Unlike async_to_sync, asyncio.run is not canceled when the app disconnects.
     response = asyncio.run(_post_completion(request_body))
 
     status_message = f"The model endpoint returned HTTP {response.status_code}."

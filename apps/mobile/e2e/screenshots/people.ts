@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 import type { Notification, NotificationPage } from '@/api/generated';
 
 import { captureScreen, captureText, expect, goOffline, test } from '../support';
-import { followAccount, goBack, openBlockedUsers, openProfile, searchFor } from '../support/people';
+import {
+  enterSearchText,
+  followAccount,
+  goBack,
+  openBlockedUsers,
+  openProfile,
+} from '../support/people';
 import { createComment, createPost } from '../support/posts';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
@@ -130,7 +136,7 @@ test('blocked users', async ({ page, account, createAccount, openApp }) => {
 
 test('search', async ({ page, getSeedAccount, openApp }) => {
   await openApp(await getSeedAccount('free'));
-  await searchFor(page, '');
+  await enterSearchText(page, '');
   await captureText(page, 'Suggested', 'search-suggestions');
   await page.getByRole('radio', { name: 'Posts' }).click();
   await captureScreen(page, 'search-examples');

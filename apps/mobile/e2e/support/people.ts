@@ -8,14 +8,14 @@ export function followAccount(follower: Account, followee: Account): Promise<voi
   return follower.api.put(`/users/${followee.user.id}/follow`);
 }
 
-export async function searchFor(page: Page, text: string): Promise<void> {
+export async function enterSearchText(page: Page, text: string): Promise<void> {
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByRole('searchbox').fill(text);
 }
 
 /** Starts on the Feed. */
 export async function openProfile(page: Page, { user }: Account): Promise<void> {
-  await searchFor(page, `@${user.handle}`);
+  await enterSearchText(page, `@${user.handle}`);
   await page.getByRole('link', { name: `${user.displayName}, @${user.handle}` }).click();
 }
 

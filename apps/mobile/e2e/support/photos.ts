@@ -35,7 +35,7 @@ export function toJpegFile(jpeg: Buffer) {
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: jpeg };
 }
 
-/** Clicks the control that opens the camera or the library, and answers with `jpeg`. */
+/** Clicks the control that opens the camera or the library, and selects `jpeg`. */
 export async function pickPhoto(control: Locator, jpeg = createJpeg()): Promise<void> {
   const [fileChooser] = await Promise.all([
     control.page().waitForEvent('filechooser'),

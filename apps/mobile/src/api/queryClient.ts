@@ -6,7 +6,7 @@ const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
 
 function shouldRetryQuery(retryCount: number, error: Error): boolean {
-  // After a timeout the user has waited long enough to be shown the error state.
+  // A timeout is not retried, because each retry would delay the error state by another timeout.
   const isRetryable =
     error instanceof ApiError && error.isTransient && error.code !== 'request_timeout';
   return isRetryable && retryCount < MAX_RETRY_COUNT;

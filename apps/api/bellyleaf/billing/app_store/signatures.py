@@ -50,7 +50,7 @@ def _load_root_certificate() -> x509.Certificate:
 def _verify_chain(
     certificates: list[str], root: x509.Certificate, signed_at: datetime
 ) -> EllipticCurvePublicKey:
-    # The third certificate is the sender's copy of the root, which proves nothing.
+    # The third certificate is the sender's copy of the root, which is not trusted.
     leaf, intermediate = (
         x509.load_der_x509_certificate(b64decode(certificate)) for certificate in certificates[:2]
     )

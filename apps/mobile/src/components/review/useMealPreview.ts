@@ -15,7 +15,7 @@ export interface MealPreview {
   nutritionStatus: NutritionStatus;
 }
 
-/** Returns the meal that the draft describes, as far as the phone can tell before it is saved. */
+/** Returns the meal that the draft describes, with the fields that can be derived before a save. */
 export function useMealPreview({ baseMeal, values }: MealDraft): MealPreview {
   const isOnline = useIsOnline();
   const { data: foods = [] } = useIngredientCatalog();

@@ -29,7 +29,7 @@ function mockComments(comments: Comment[] = []) {
   );
 }
 
-/** Leaves a write unanswered. The test must call the returned function, or the write outlives it. */
+/** Leaves a write pending. The test must call the returned function, or the write outlives it. */
 function mockPendingWrite(method: 'post' | 'delete', url: string) {
   let sendError = () => {};
   const response = new Promise<Response>((resolve) => {
