@@ -1,8 +1,11 @@
 import { useState } from 'react';
 
 import type { GutScores } from '@/api/generated';
+import { AddGutRecordButton } from '@/components/log/AddGutRecordButton';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useToday } from '@/hooks/useToday';
+import { isInRange } from '@/utils/calendar';
 import type { ReportPeriod } from '@/utils/reportPeriods';
 import { formatGutScore } from '@/utils/reports';
 import { formatCount } from '@/utils/text';
@@ -27,6 +30,7 @@ const SCALES = {
 };
 
 export function GutScoresCard({ scores, period }: { scores: GutScores; period: ReportPeriod }) {
+  const today = useToday();
   const [scaleKey, setScaleKey] = useState<keyof GutScores>('comfort');
   const { name, ticks, legend } = SCALES[scaleKey];
   const { average, days } = scores[scaleKey];
@@ -52,6 +56,7 @@ export function GutScoresCard({ scores, period }: { scores: GutScores; period: R
         />
       )}
       <AppText variant={days.length > 0 ? 'caption' : 'bodySmall'}>{description}</AppText>
+      {days.length === 0 && isInRange(today, period) && <AddGutRecordButton date={today} isToday />}
     </ReportCard>
   );
 }

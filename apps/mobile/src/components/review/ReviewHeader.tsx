@@ -56,7 +56,7 @@ export function ReviewHeader({ meal, localPhoto }: { meal: Meal; localPhoto: str
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  badge: { backgroundColor: colors.surface },
+  badge: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   contentEdge: {
     position: 'absolute',
     left: 0,
