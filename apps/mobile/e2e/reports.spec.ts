@@ -38,7 +38,7 @@ test('an open report includes an entry once it has synced', async ({
 }) => {
   await openApp(await createAccount({ plan: 'premium' }));
   await openReports(page);
-  await page.getByText('No comfort recorded in this week.').waitFor();
+  await page.getByText('No comfort scores in this week.').waitFor();
   await openLog(page);
   await page.getByRole('button', { name: 'How does your gut feel?' }).click();
   await goOffline(page);

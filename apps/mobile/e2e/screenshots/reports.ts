@@ -44,6 +44,8 @@ test('Premium report with little data', async ({ page, createAccount, openApp })
   await page.getByRole('heading', { name: 'Patterns' }).waitFor();
   await captureScreen(page, 'no-estimate');
   await captureSection(page, 'Gut scores', 'little-data');
+  await page.getByRole('radio', { name: 'Bloating' }).click();
+  await captureSection(page, 'Gut scores', 'gut-scores-empty');
 });
 
 test('Empty and offline report', async ({ page, account, openApp }) => {

@@ -36,7 +36,7 @@ export function GutScoresCard({ scores, period }: { scores: GutScores; period: R
   const { average, days } = scores[scaleKey];
   const description =
     average === null
-      ? `No ${name.toLowerCase()} recorded in this ${period.unit}.`
+      ? `No ${name.toLowerCase()} scores in this ${period.unit}.`
       : `${name} averaged ${formatGutScore(average)} over ${formatCount(days.length, 'recorded day')}.\n${legend}`;
 
   return (

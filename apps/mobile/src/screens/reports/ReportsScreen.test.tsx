@@ -163,7 +163,7 @@ describe('Premium', () => {
 
   test.each([
     ['Bloating', /^Bloating averaged 0 over 1 recorded day/],
-    ['Stool', 'No stool form recorded in this week.'],
+    ['Stool', 'No stool form scores in this week.'],
   ])('%s has its own summary', async (name, expectedText) => {
     await renderReports(PREMIUM_USER);
 
