@@ -43,4 +43,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first render in a file compiles React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // A worker's heap grows with each file. This restarts it before it reaches Node's heap limit.
+  workerIdleMemoryLimit: '700MB',
 };
